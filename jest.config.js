@@ -1,0 +1,40 @@
+const moduleNameMapper = {
+  '^@/(.*)$': '<rootDir>/App/$1',
+  '^@domain/(.*)$': '<rootDir>/domain/$1',
+};
+const modulePathIgnorePatterns = ['<rootDir>/dist', '<rootDir>/.cache'];
+const esmOnly = 'geojson-vt|supercluster|kdbush|lipilekhika';
+
+const onNode = (displayName, testMatch, options) => ({
+  displayName,
+  testMatch,
+  testEnvironment: 'node',
+  testPathIgnorePatterns: ['/node_modules/', '\\.phone\\.test\\.'],
+  transform: { '\\.m?[jt]sx?$': '@swc/jest' },
+  transformIgnorePatterns: [`/node_modules/(?!(${esmOnly})/)`],
+  moduleNameMapper,
+  modulePathIgnorePatterns,
+  ...options,
+});
+
+const onPhone = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ['<rootDir>/App/**/*.phone.test.ts?(x)'],
+  moduleNameMapper,
+  modulePathIgnorePatterns,
+});
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    onNode('unit', [
+      '<rootDir>/(App|domain|functions|operator|dev|scripts)/**/*.test.ts',
+      '<rootDir>/tests/(contracts|project)/**/*.test.ts',
+    ]),
+    onPhone('ios'),
+    onPhone('android'),
+    onNode('rules', ['<rootDir>/tests/rules/**/*.test.ts']),
+    onNode('functions', ['<rootDir>/tests/functions/**/*.test.ts']),
+  ],
+};
