@@ -2,6 +2,9 @@ import { z } from 'zod';
 
 import { defineCollection, idSchema } from '../core/collections';
 
+/** Counts retired categories too, so that one page holds all of a trust's. */
+export const MAX_CATEGORIES = 100;
+
 export const donationCategorySchema = z.object({
   id: idSchema,
   placeId: idSchema,

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { defineCollection, idSchema } from '../core/collections';
 import { sectSchema } from '../core/sects';
+import { pictureSchema } from './photo';
 
 export const placeTypes = ['mandir', 'gaushala', 'aushadhalaya', 'dharmshala', 'ngo'] as const;
 export type PlaceType = (typeof placeTypes)[number];
@@ -20,6 +21,8 @@ export const placeSchema = z.object({
   is80G: z.boolean(),
   reg80GText: z.string().nullable(),
   status: z.enum(['pending', 'approved', 'suspended']),
+  description: z.string().nullable().default(null),
+  headerPhoto: pictureSchema.nullable().default(null),
 });
 export type Place = z.infer<typeof placeSchema>;
 export const places = defineCollection('places', placeSchema);
