@@ -1,0 +1,16 @@
+import { z } from 'zod';
+
+export const tallySchema = z.object({ paise: z.int(), count: z.int() });
+export type Tally = z.infer<typeof tallySchema>;
+
+export const sumTallies = (tallies: readonly (Tally | undefined)[]): Tally => ({
+  paise: tallies.reduce((sum, tally) => sum + (tally?.paise ?? 0), 0),
+  count: tallies.reduce((sum, tally) => sum + (tally?.count ?? 0), 0),
+});
+
+/** The tally under one key, or under all of them when the key is `null`. */
+export const tallyUnder = (tallies: Record<string, Tally>, key: string | null): Tally =>
+  sumTallies(key === null ? Object.values(tallies) : [tallies[key]]);
+
+export const sumPaise = (rows: readonly { amountPaise: number }[]): number =>
+  rows.reduce((sum, row) => sum + row.amountPaise, 0);
