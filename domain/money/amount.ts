@@ -21,7 +21,7 @@ export const payableSchema = z
   .min(RUPEE, 'giving:error.amountTooSmall');
 
 const TYPED_MAX = 40;
-const rupeeWord = '(?:₹|₨|rs|re|inr|rupees?|रु|रू|रुपये|रुपए|રૂ|રુ|રૂપિયા|ರೂ|ರೂಪಾಯಿ|ரூ|ரூபாய்)\\.?';
+const rupeeWord = '₹|(?:₨|rs|re|inr|rupees?|रु|रू|रुपये|रुपए|રૂ|રુ|રૂપિયા|ರೂ|ರೂಪಾಯಿ|ரூ|ரூபாய்)\\.?';
 const typedAmount = new RegExp(
   `^([-−–]?) ?(?:${rupeeWord})? ?([-−–]?)(\\d(?:[\\d, ]*\\d)?)?(?:\\.(\\d*))? ?(?:/[-=]?)? ?(?:${rupeeWord})?$`,
   'i',

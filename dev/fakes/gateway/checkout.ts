@@ -1,0 +1,56 @@
+import type { onRequest } from 'firebase-functions/https';
+import Mustache from 'mustache';
+
+import { formatRupees } from '@domain/money/amount';
+
+import { checkoutPage } from './checkoutPage';
+import type { FakeGateway, FakeOrder } from './fakeGateway';
+import { playsFor } from './plays';
+import { deliverWebhook } from './webhooks';
+
+const ORDERS_LISTED = 30;
+const loopbackOrigin = /^http:\/\/(localhost|127\.0\.0\.1):\d+(?=\/|$)/;
+
+const viewOf = (order: FakeOrder) => ({
+  ...order,
+  amount: formatRupees(order.amountPaise),
+  standing: order.refunded ? 'refunded' : order.state.status.replace('created', 'not yet paid'),
+});
+
+/** A browser cannot follow the deep link, so it goes back to the app on this machine that sent it. */
+function returnUrlOf(order: FakeOrder, cameFrom: string): string {
+  const origin = loopbackOrigin.exec(cameFrom)?.[0];
+  return origin ? `${origin}/payment/${order.paymentId}` : order.returnUrl;
+}
+
+/** Serves an order's checkout page, or the list of orders when the address names none. */
+export function checkoutHandler(options: {
+  gateway: FakeGateway;
+  webhookUrl: string;
+}): Parameters<typeof onRequest>[0] {
+  const { gateway, webhookUrl } = options;
+  return async (request, response) => {
+    const order = gateway.orderOf(String(request.query.order));
+    if (!order) {
+      const newest = gateway.orders().sort((a, b) => b.expiresAt - a.expiresAt);
+      const orders = newest.slice(0, ORDERS_LISTED).map(viewOf);
+      response.send(Mustache.render(checkoutPage, { orders }));
+      return;
+    }
+
+    const { usual, rare } = playsFor(gateway, order);
+    if (request.method !== 'POST') {
+      const cameFrom = request.get('referer');
+      response.send(Mustache.render(checkoutPage, { order: viewOf(order), usual, rare, cameFrom }));
+      return;
+    }
+
+    const chosen = [...usual, ...rare].find(({ name }) => name === request.body.play);
+    for (const webhook of chosen?.play() ?? []) await deliverWebhook(webhookUrl, webhook);
+    const next =
+      'stay' in request.query
+        ? `?order=${order.orderId}&stay`
+        : returnUrlOf(order, String(request.body.cameFrom));
+    response.redirect(303, next);
+  };
+}
