@@ -6,8 +6,8 @@ import { writeFile } from 'node:fs/promises';
 import { transliterate } from 'lipilekhika';
 
 const consonants = [...'कखगघङचछजझञटठडढणतथदधनपफबभमयरलळवशषसह'];
-const vowelSigns = ['', ...'ािीुूृॄॢॅॆेैॉॊोौ्'];
-const others = [...'अआइईउऊऋॠऌऍऎएऐऑऒओऔंःऽॐ०१२३४५६७८९'];
+const vowelSigns = ['', ...'ािीुूृॄॢॅेैॉोौ्'];
+const others = [...'अआइईउऊऋॠऌऍएऐऑओऔंःऽॐ०१२३४५६७८९'];
 const syllables = [
   ...others,
   ...consonants.flatMap((consonant) => vowelSigns.map((sign) => consonant + sign)),

@@ -35,9 +35,20 @@ const lookUp = (text: string, script: Script): string => {
   return text.replace(syllable, (letters) => table.get(letters) ?? letters);
 };
 
-/** Hindi's nukta and candrabindu, and the abbreviation sign, are strange to the other scripts. */
+/** Signs that are strange to readers of the other scripts, such as Hindi's nukta and candrabindu. */
+const commonSigns: Record<string, string> = {
+  '़': '',
+  'ँ': 'ं',
+  '॰': '.',
+  'ॆ': 'े',
+  'ॊ': 'ो',
+  ऎ: 'ए',
+  ऒ: 'ओ',
+  ॲ: 'ऍ',
+};
+const rareSign = new RegExp(Object.keys(commonSigns).join('|'), 'g');
 const withCommonSigns = (text: string): string =>
-  text.normalize('NFD').replace(/़/g, '').replace(/ँ/g, 'ं').replace(/॰/g, '.').replace(/ॲ/g, 'ऍ');
+  text.normalize('NFD').replace(rareSign, (sign) => commonSigns[sign] ?? sign);
 
 const spelledOut = (text: string): string =>
   nasalsAsLetters(toLatinDigits(withCommonSigns(text)))
@@ -51,6 +62,7 @@ const fromDevanagari: Record<Script, (text: string) => string> = {
   tamil: (text) => lookUp(spelledOut(text).replace(/ं/g, 'म्'), 'tamil'),
   latin: (text) =>
     lookUp(spelledOut(text), 'latin')
+      .replace(/Ch/g, 'chh')
       .replace(/ē/g, 'e')
       .replace(/ō/g, 'o')
       .replace(/ ?।/g, '\u00a0|')

@@ -1,5 +1,4 @@
 import MiniSearch from 'minisearch';
-import { toLatinDigits } from '../../core/digits';
 import { splitByScript } from '../../core/scripts';
 import type { TextLabel } from '../text';
 import { withoutVoicing, wordSounds } from './sounds';
@@ -11,16 +10,15 @@ interface FoldedNames {
   voiceless: string;
 }
 
-const wordsOf = (name: string): string[] => wordSounds(toLatinDigits(name));
-const asOneWord = (name: string): string[] => wordsOf(name.replace(/[\s-]+/g, ''));
+const asOneWord = (name: string): string[] => wordSounds(name.replace(/[\s-]+/g, ''));
 const distinct = (words: string[]): string => [...new Set(words)].join(' ');
 
 function foldNames(text: TextLabel): FoldedNames {
   const names = distinct([
-    ...wordsOf([text.title, text.titleLatin, ...text.aliases].join(' ')),
+    ...wordSounds([text.title, text.titleLatin, ...text.aliases].join(' ')),
     ...asOneWord(text.titleLatin),
   ]);
-  const author = distinct(wordsOf(`${text.author ?? ''} ${text.authorNative ?? ''}`));
+  const author = distinct(wordSounds(`${text.author ?? ''} ${text.authorNative ?? ''}`));
   return { id: text.id, names, author, voiceless: withoutVoicing(`${names} ${author}`) };
 }
 
@@ -40,7 +38,7 @@ export class TitleIndex {
   find(query: string): string[] {
     const inTamil = splitByScript(query).some((run) => run.script === 'tamil');
     const fields = inTamil ? ['voiceless'] : ['names', 'author'];
-    const spellings = new Set([wordsOf(query).join(' '), asOneWord(query).join(' ')]);
+    const spellings = new Set([wordSounds(query).join(' '), asOneWord(query).join(' ')]);
     const queries = [...spellings].map((words) => (inTamil ? withoutVoicing(words) : words));
     const search = (fuzzy: (word: string) => number | false) =>
       this.index.search({
