@@ -14,3 +14,17 @@ export const tallyUnder = (tallies: Record<string, Tally>, key: string | null): 
 
 export const sumPaise = (rows: readonly { amountPaise: number }[]): number =>
   rows.reduce((sum, row) => sum + row.amountPaise, 0);
+
+/** `Map.groupBy`, which Node 20 and Hermes lack. */
+export function groupRows<Row>(
+  rows: readonly Row[],
+  keyOf: (row: Row) => string,
+): Map<string, [Row, ...Row[]]> {
+  const groups = new Map<string, [Row, ...Row[]]>();
+  for (const row of rows) {
+    const group = groups.get(keyOf(row));
+    if (group) group.push(row);
+    else groups.set(keyOf(row), [row]);
+  }
+  return groups;
+}
