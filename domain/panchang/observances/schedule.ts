@@ -1,0 +1,161 @@
+import type { Translated } from '../../core/languages';
+import { type CivilDay, type DayRange, fromIsoDate } from '../civilDay';
+import { amantaMonthOf, lunarMonth, monthNumbers, ordinaryLunation } from '../lunarMonth';
+import { tithiName } from '../names';
+import { type ObservanceKind, type PublishedObservance, observanceKinds } from '../published';
+import { ASHTAMI, CHAUDAS, type TithiCount, countTithi, lunationOf } from '../tithi';
+import type { TithiKeeper } from '../tithiKeeper';
+import { type TraditionId, traditions } from '../traditions';
+import { composed } from '../words';
+import { anniversaries } from './anniversaries';
+import { kalyanaksOf } from './kalyanaks';
+import { parvs } from './parvs';
+import type { LunarDate, Timing, YearlyRule } from './rule';
+
+/** One occurrence of an observance, from its first day to its last. */
+export interface Observance extends DayRange {
+  id: string;
+  kind: ObservanceKind;
+  title: Translated;
+  great?: boolean;
+  /** `expected` awaits the sangh's announcement; `published` is the operator's word. */
+  standing: 'computed' | 'expected' | 'published';
+}
+
+export const fortnightlyRules = Object.entries({ ashtami: ASHTAMI, chaudas: CHAUDAS }).map(
+  ([id, tithi]) => ({
+    id,
+    tithi,
+    kind: 'parva_tithi' as const,
+    title: composed((language) => tithiName({ paksha: 'shukla', tithi }, language)),
+  }),
+);
+
+export const yearlyRulesOf = (tradition: TraditionId): YearlyRule[] => [
+  ...[...parvs, ...anniversaries].filter((rule) => rule.keptBy.includes(tradition)),
+  ...kalyanaksOf(traditions[tradition].sect),
+];
+
+export const lengthOf = ({ from, to }: DayRange): number => to - from + 1;
+
+/** Parvs before kalyanaks, the great ones first, and a one-day parv before a month-long vrat. */
+export const byPrecedence = (one: Observance, other: Observance): number =>
+  observanceKinds.indexOf(one.kind) - observanceKinds.indexOf(other.kind) ||
+  Number(other.great ?? false) - Number(one.great ?? false) ||
+  lengthOf(one) - lengthOf(other);
+
+/** A published row stands for the occurrence that is less than half a cycle away from it. */
+const HALF_YEAR = 170;
+const HALF_FORTNIGHT = 7;
+
+/** Returns the function that lists a tradition's observances that touch a range, in date order. */
+export function createSchedule(
+  keeper: TithiKeeper,
+  rules: readonly YearlyRule[],
+  rows: readonly PublishedObservance[],
+): (range: DayRange) => Observance[] {
+  const { dayOf, tradition } = keeper;
+  const rulesById = new Map(rules.map((rule) => [rule.id, rule]));
+  const published = rows.map((row) => ({
+    ...row,
+    day: fromIsoDate(row.date),
+    rule: rulesById.get(row.observanceId),
+  }));
+
+  const tithiOf = (date: LunarDate, year: number) =>
+    countTithi(ordinaryLunation(year, amantaMonthOf(date.month, date.paksha)), date);
+
+  const lunarYearAt = (tithi: TithiCount) => lunarMonth(lunationOf(tithi)).year;
+
+  function samvatsariTithi(year: number): TithiCount {
+    const lunation =
+      tradition.samvatsari.month === 'bhadrapada'
+        ? ordinaryLunation(year, monthNumbers.bhadrapada)
+        : ordinaryLunation(year, monthNumbers.ashadha) + 2;
+    return countTithi(lunation, { paksha: 'shukla', tithi: tradition.samvatsari.tithi });
+  }
+
+  function lastTithiOf(timing: Timing, year: number): TithiCount {
+    if ('on' in timing) return tithiOf(timing.on, year);
+    if ('to' in timing) return tithiOf(timing.to, year);
+    return 'endingOn' in timing ? tithiOf(timing.endingOn, year) : samvatsariTithi(year);
+  }
+
+  /** A row for Samvatsari, or else for Paryushan, moves all eight days together. */
+  function announcedSamvatsari(computed: CivilDay): CivilDay | undefined {
+    let announced: CivilDay | undefined;
+    for (const { rule, day } of published) {
+      if (!rule?.great || !('daysBeforeSamvatsari' in rule.timing)) continue;
+      if (Math.abs(day - computed) > HALF_YEAR) continue;
+      if (rule.timing.daysBeforeSamvatsari === 0) return day;
+      announced = day + rule.timing.daysBeforeSamvatsari;
+    }
+    return announced;
+  }
+
+  function occurrence({ id, kind, title, great, timing }: YearlyRule, year: number): Observance {
+    const last = dayOf(lastTithiOf(timing, year));
+    const base: Observance = { id, kind, title, great, from: last, to: last, standing: 'computed' };
+    if ('on' in timing) return base;
+    if ('endingOn' in timing) return { ...base, from: last - timing.days + 1 };
+    if ('to' in timing) {
+      const first = dayOf(tithiOf(timing.from, year));
+      return { ...base, from: Math.min(first, last - (timing.atLeast ?? 1) + 1) };
+    }
+    const announced = announcedSamvatsari(last);
+    const from = (announced ?? last) - timing.daysBeforeSamvatsari;
+    const unannounced = tradition.samvatsari.announced ? 'expected' : 'computed';
+    const standing = announced === undefined ? unannounced : 'published';
+    return { ...base, from, to: from + (timing.days ?? 1) - 1, standing };
+  }
+
+  function yearlyNear(first: TithiCount, last: TithiCount): Observance[] {
+    const found: Observance[] = [];
+    for (let year = lunarYearAt(first); year <= lunarYearAt(last + 30); year++) {
+      for (const rule of rules) {
+        // Counting tithis is cheap, and finding their days is not.
+        const end = lastTithiOf(rule.timing, year);
+        const reach = 'on' in rule.timing ? 0 : 30;
+        if (end >= first && end <= last + reach) found.push(occurrence(rule, year));
+      }
+    }
+    return found;
+  }
+
+  function fortnightlyNear(first: TithiCount, last: TithiCount): Observance[] {
+    const found: Observance[] = [];
+    for (let fortnight = Math.floor(first / 15); fortnight * 15 <= last; fortnight++) {
+      for (const { tithi, ...rule } of fortnightlyRules) {
+        const day = dayOf(fortnight * 15 + tithi - 1);
+        found.push({ ...rule, from: day, to: day, standing: 'computed' });
+      }
+    }
+    return found;
+  }
+
+  const isMoved = ({ id, kind, from }: Observance) =>
+    published.some(
+      ({ observanceId, day }) =>
+        observanceId === id &&
+        Math.abs(day - from) < (kind === 'parva_tithi' ? HALF_FORTNIGHT : HALF_YEAR),
+    );
+
+  function asPublished({ rule, day, ...row }: (typeof published)[number]): Observance {
+    const computed = rule && occurrence(rule, lunarYearAt(keeper.sunriseTithi(day)));
+    const to = day + (row.days ?? (computed ? lengthOf(computed) : 1)) - 1;
+    const { observanceId: id, kind, title } = row;
+    return { id, kind, title, great: rule?.great, from: day, to, standing: 'published' };
+  }
+
+  return ({ from, to }) => {
+    const first = keeper.sunriseTithi(from) - 4;
+    const last = keeper.sunriseTithi(to) + 4;
+    // An announced Samvatsari can bring the days tied to it from a month away.
+    const slack = published.length > 0 ? 35 : 0;
+    const computed = [...yearlyNear(first - slack, last + slack), ...fortnightlyNear(first, last)];
+    const nearby = published.filter(({ day }) => day >= from - slack && day <= to);
+    return [...computed.filter((observance) => !isMoved(observance)), ...nearby.map(asPublished)]
+      .filter((observance) => observance.to >= from && observance.from <= to)
+      .sort((one, other) => one.from - other.from || byPrecedence(one, other));
+  };
+}
