@@ -1,0 +1,21 @@
+import { signInCalls } from '@domain/signIn/calls';
+
+import { serveCalls } from '../../core/calls';
+import type { Feature } from '../../core/feature';
+import { findOrCreateUser } from '../account/users';
+import { redeemCode, sendCode } from './codes';
+
+const calls = serveCalls(signInCalls, {
+  async sendCode(context, input, caller) {
+    await sendCode(context, { ...input, purpose: 'signIn' }, caller);
+    return {};
+  },
+
+  async checkCode(context, { mobile, code, language, sect }) {
+    await redeemCode(context, { mobile, code, purpose: 'signIn' });
+    const user = await findOrCreateUser(context, mobile, { language, sect });
+    return { token: await context.auth.createCustomToken(user.id) };
+  },
+});
+
+export const signInFeature: Feature = { calls: [calls] };

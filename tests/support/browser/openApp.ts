@@ -1,0 +1,68 @@
+import { randomUUID } from 'node:crypto';
+
+import type { Page } from '@playwright/test';
+
+import type { Language } from '@domain/core/languages';
+import type { Sect } from '@domain/core/sects';
+
+import { logins, type LoginName } from '../../../dev/logins';
+import { currentStack } from '../../../dev/stack';
+import type { Context } from '../../../functions/src/core/context';
+import { makeUser } from '../makers';
+
+export const JAIPUR = { latitude: 26.9124, longitude: 75.7873 };
+
+export interface Launch {
+  language?: Language;
+  sect?: Sect;
+  dark?: boolean;
+  textScale?: number;
+  /** False is a fresh install. */
+  onboarded?: boolean;
+  /** A test login, an account made for this launch, or one that the test made. */
+  as?: LoginName | 'fresh' | { id: string };
+  /** Where the phone is. Without it, location is denied. */
+  location?: { latitude: number; longitude: number };
+  /** The state of the app's device stores, by name. */
+  stores?: Record<string, object>;
+}
+
+async function uidOf(server: Context, { as, language = 'en', sect = 'digambar' }: Launch) {
+  if (as === 'fresh') return (await makeUser(server, { language, sect })).id;
+  return typeof as === 'string' ? logins[as].uid : as?.id;
+}
+
+async function storageFor(server: Context, launch: Launch): Promise<Record<string, string>> {
+  const { language = 'en', sect = 'digambar', onboarded = true, textScale = 1 } = launch;
+  const settings = { language, sect, onboarded, ...launch.stores?.settings };
+  const stores = Object.entries({ ...launch.stores, ...(onboarded && { settings }) }).map(
+    ([name, state]) => [`parvadeep/device/${name}`, JSON.stringify({ state, version: 1 })],
+  );
+  const uid = await uidOf(server, launch);
+  return {
+    ...Object.fromEntries(stores),
+    'dev/textScale': String(textScale),
+    ...(uid && { 'dev/signInToken': await server.auth.createCustomToken(uid) }),
+  };
+}
+
+/** Opens a deep-link path, such as `trust/ID`. A reload afterwards is a restart of the app. */
+export async function openApp(page: Page, server: Context, path: string, launch: Launch = {}) {
+  if (launch.location) {
+    await page.context().grantPermissions(['geolocation']);
+    await page.context().setGeolocation(launch.location);
+  }
+  await page.emulateMedia({ colorScheme: launch.dark ? 'dark' : 'light' });
+
+  const { appUrl } = currentStack();
+  const entries = await storageFor(server, launch);
+  await page.addInitScript(
+    (setup) => {
+      if (location.origin !== setup.appUrl || sessionStorage.getItem(setup.once)) return;
+      sessionStorage.setItem(setup.once, 'done');
+      for (const [key, value] of Object.entries(setup.entries)) localStorage.setItem(key, value);
+    },
+    { appUrl, entries, once: randomUUID() },
+  );
+  await page.goto(new URL(path, appUrl).href);
+}
