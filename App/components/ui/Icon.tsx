@@ -1,0 +1,29 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { View } from 'react-native';
+
+import { tones, type ColorName, type Tone } from '@/theme/colors';
+import { useColors } from '@/theme/useColors';
+
+export type IconName = keyof typeof Ionicons.glyphMap;
+
+const centred = { alignItems: 'center', justifyContent: 'center' } as const;
+
+/** Only decoration: the control or the text beside it carries the label. */
+export function Icon(props: { name: IconName; color?: ColorName; size?: number }) {
+  const { name, color = 'brand', size = 22 } = props;
+  return (
+    <View aria-hidden style={[centred, { width: size, height: size }]}>
+      <Ionicons name={name} size={size} color={useColors()[color]} />
+    </View>
+  );
+}
+
+export function IconDisc(props: { name: IconName; tone?: Tone; size?: number }) {
+  const { name, tone = 'brand', size = 44 } = props;
+  const backgroundColor = useColors()[tones[tone].ground];
+  return (
+    <View style={[centred, { width: size, height: size, borderRadius: size / 2, backgroundColor }]}>
+      <Icon name={name} color={tones[tone].ink} size={size / 2} />
+    </View>
+  );
+}
