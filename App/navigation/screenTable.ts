@@ -1,0 +1,11 @@
+import type { PathConfig } from '@react-navigation/native';
+import type { ComponentType } from 'react';
+
+export interface ScreenEntry extends Pick<PathConfig<object>, 'parse' | 'stringify'> {
+  /** Its deep link, such as `receipt/:receiptId`. */
+  path: string;
+  /** A function, so that a screen's code is evaluated only when it is first opened. */
+  screen: () => ComponentType<never>;
+}
+
+export type ScreenTable<Routes> = Partial<Record<keyof Routes, ScreenEntry>>;

@@ -1,0 +1,7 @@
+import type { ScreenTable } from '@/navigation/screenTable';
+
+export type AdminRoutes = {
+  Admin: { placeId: string };
+};
+
+export const adminScreens: ScreenTable<AdminRoutes> = {};

@@ -1,0 +1,7 @@
+import type { ScreenTable } from '@/navigation/screenTable';
+
+export type JinvaniRoutes = {
+  Reader: { textId: string; verse?: number };
+};
+
+export const jinvaniScreens: ScreenTable<JinvaniRoutes> = {};

@@ -1,0 +1,4 @@
+import { hide, preventAutoHideAsync } from 'expo-splash-screen';
+
+export const holdSplash = (): void => void preventAutoHideAsync();
+export const liftSplash = (): void => hide();
