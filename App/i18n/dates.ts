@@ -1,5 +1,6 @@
 import type { Language } from '@domain/core/languages';
 import { INDIA_ZONE } from '@domain/core/time';
+import { zoneOffset } from '@domain/panchang/zone';
 
 // Making a formatter takes milliseconds under Hermes, which a list would pay for every row.
 const formatters = new Map<string, Intl.DateTimeFormat>();
@@ -8,13 +9,13 @@ export function formatInstant(
   instant: number,
   language: Language,
   style: Intl.DateTimeFormatOptions,
-  timeZone = INDIA_ZONE,
+  zone = INDIA_ZONE,
 ): string {
-  const key = JSON.stringify([language, style, timeZone]);
+  const key = JSON.stringify([language, style]);
   const formatter =
     formatters.get(key) ??
     // Amounts are in Latin digits in every language, so dates are too.
-    new Intl.DateTimeFormat(`${language}-IN-u-nu-latn`, { ...style, timeZone });
+    new Intl.DateTimeFormat(`${language}-IN-u-nu-latn`, { ...style, timeZone: 'UTC' });
   formatters.set(key, formatter);
-  return formatter.format(instant);
+  return formatter.format(instant + zoneOffset(zone, instant));
 }
