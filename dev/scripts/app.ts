@@ -27,7 +27,7 @@ export const startMetro = ({ ports }: Stack): ChildProcess =>
 /** Exports the dev entry for the web. The last export is served until this one is whole. */
 export async function exportApp(): Promise<void> {
   const draft = path.join(ROOT, 'dev', 'dist');
-  const args = ['export', 'dev', '--platform', 'web', '--output-dir', draft];
+  const args = ['export', '--platform', 'web', '--output-dir', draft, 'dev'];
   await runQuietly('expo', args, { env: expoEnv });
   rmSync(WEB_EXPORT, { recursive: true, force: true });
   cpSync(draft, WEB_EXPORT, { recursive: true });

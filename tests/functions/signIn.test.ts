@@ -107,7 +107,7 @@ test('of 50 simultaneous guesses, five are compared', async () => {
 
 test('ten wrong guesses shut a number for a day, and right ones do not count', async () => {
   await check(await send());
-  for (const _round of [1, 2]) {
+  for (let round = 0; round < 2; round++) {
     const code = await send();
     expect(await countOutcomes(5, () => check(otherThan(code)))).toEqual({ wrongCode: 5 });
   }
