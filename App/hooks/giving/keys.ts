@@ -1,0 +1,12 @@
+import { ACCOUNT } from '@/services/queryClient';
+
+type UserId = string | null;
+
+export const givingKeys = {
+  payment: (userId: UserId, paymentId: string) => [ACCOUNT, userId, 'payment', paymentId],
+  earlierGift: (userId: UserId, paymentId?: string) => [ACCOUNT, userId, 'earlierGift', paymentId],
+  receipt: (userId: UserId, receiptId: string) => [ACCOUNT, userId, 'receipt', receiptId],
+  history: (userId: UserId) => [ACCOUNT, userId, 'history'],
+  summary: (userId: UserId) => [ACCOUNT, userId, 'givingSummary'],
+  statements: (userId: UserId, year: string) => [ACCOUNT, userId, 'statements', year],
+};
