@@ -1,3 +1,24 @@
-import type { Feature } from '../../core/feature';
+import { UPLOAD_FUNCTION, uploadTargetSchema } from '@domain/storage/uploads';
 
-export const uploadsFeature: Feature = {};
+import { callerOf } from '../../core/caller';
+import type { Endpoint, Feature } from '../../core/feature';
+import { badRequest, parseInput } from '../../core/refusals';
+import { sweepLoosePictures } from './loosePictures';
+import { receivePicture } from './receivePicture';
+
+const upload: Endpoint = {
+  cors: true,
+  // An instance has the memory to decode one picture at a time.
+  resources: { concurrency: 1 },
+  async handle(context, request, response) {
+    if (request.method !== 'POST') throw badRequest('method');
+    const target = parseInput(uploadTargetSchema, request.query);
+    const caller = await callerOf(context, request);
+    response.json(await receivePicture(context, caller, target, request.rawBody));
+  },
+};
+
+export const uploadsFeature: Feature = {
+  endpoints: { [UPLOAD_FUNCTION]: upload },
+  jobs: { sweepLoosePictures: { every: 'hour', run: sweepLoosePictures } },
+};
