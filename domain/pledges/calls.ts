@@ -1,0 +1,76 @@
+import { z } from 'zod';
+
+import { defineCalls } from '../core/calls';
+import { idSchema } from '../core/collections';
+import { instantSchema } from '../core/time';
+import { tallySchema } from '../money/tally';
+import {
+  bookFilterSchema,
+  pledgeFilterSchema,
+  pledgeTotalsSchema,
+  trustPledgeSchema,
+} from './books';
+import {
+  contactSchema,
+  devoteeNameSchema,
+  pledgedPaiseSchema,
+  reasonSchema,
+  standingPaiseSchema,
+} from './fields';
+
+export const EXPORT_SECONDS = 300;
+
+const promiseSchema = z.strictObject({
+  /** Made by the form, and kept until the pledge is known to be saved. */
+  idempotencyKey: idSchema,
+  placeId: idSchema,
+  categoryId: idSchema,
+  amountPaise: pledgedPaiseSchema,
+  devoteeName: devoteeNameSchema,
+});
+
+const onePledge = z.strictObject({ pledgeId: idSchema });
+const oneTrustPledge = onePledge.extend({ placeId: idSchema });
+const changed = z.object({ pledge: trustPledgeSchema });
+const cursorSchema = z.tuple([instantSchema, idSchema]).nullable();
+/** The link expires, so ask for it at the tap and keep it nowhere. */
+const exported = z.object({ url: z.string(), fileName: z.string() });
+
+export const pledgeCalls = defineCalls('pledges', {
+  promise: { input: promiseSchema, output: changed },
+  withdraw: { input: onePledge, output: z.object({}) },
+  disown: { input: onePledge, output: z.object({}) },
+
+  record: { input: promiseSchema.extend({ contact: contactSchema }), output: changed },
+  correct: {
+    input: oneTrustPledge.extend({
+      idempotencyKey: idSchema,
+      contact: contactSchema,
+      devoteeName: devoteeNameSchema,
+    }),
+    output: changed,
+  },
+  cancel: { input: oneTrustPledge, output: changed },
+  adjust: {
+    input: oneTrustPledge.extend({
+      /** The amount that the owner saw, so that two adjustments cannot cross. */
+      fromPaise: standingPaiseSchema,
+      toPaise: standingPaiseSchema,
+      reason: reasonSchema,
+    }),
+    output: changed,
+  },
+
+  list: {
+    input: pledgeFilterSchema.extend({ after: cursorSchema }),
+    output: z.object({ rows: z.array(trustPledgeSchema), next: cursorSchema }),
+  },
+  pledgeTotals: { input: pledgeFilterSchema, output: pledgeTotalsSchema },
+  paymentTotals: { input: bookFilterSchema, output: tallySchema },
+  exportPledges: { input: pledgeFilterSchema, output: exported },
+  exportPayments: { input: bookFilterSchema, output: exported },
+});
+
+type PledgeActions = typeof pledgeCalls.actions;
+export type PledgeAction = keyof PledgeActions;
+export type PledgeInput<Action extends PledgeAction> = z.input<PledgeActions[Action]['input']>;
