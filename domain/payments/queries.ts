@@ -1,5 +1,8 @@
 import { defineQuery } from '../core/queryShape';
+import { pledgeAllocations } from '../pledges/pledge';
+import { donations } from './donation';
 import { payments } from './payment';
+import { paymentDonors } from './paymentDonor';
 
 const ofUser = ['userId', '=='] as const;
 const inYear = ['financialYear', '=='] as const;
@@ -19,3 +22,17 @@ export const unfinishedPayments = defineQuery(payments, {
   where: [ofUser, ['status', 'in']],
   orderBy,
 });
+
+export const paymentsToSettle = defineQuery(payments, { where: [['settlement', '==']] });
+export const paymentsToSettleAtTrust = defineQuery(payments, {
+  where: [['settlement', '=='], atTrust],
+  orderBy: [['paidAt', 'asc']],
+});
+export const paymentsToCheck = defineQuery(payments, {
+  where: [['nextCheckAt', '<=']],
+  orderBy: [['nextCheckAt', 'asc']],
+});
+
+export const donorsOfUser = defineQuery(paymentDonors, { where: [ofUser] });
+export const donationsOfUser = defineQuery(donations, { where: [ofUser] });
+export const allocationsOfUser = defineQuery(pledgeAllocations, { where: [ofUser] });

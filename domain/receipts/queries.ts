@@ -25,3 +25,9 @@ export const trustTotalsByDay = defineQuery(trustTotals, {
   ],
   orderBy: [['date', 'desc']],
 });
+
+const ofUser = ['userId', '=='] as const;
+export const receiptsOfUser = defineQuery(receipts, { where: [ofUser] });
+export const receiptsOfUserInYear = defineQuery(receipts, {
+  where: [ofUser, ['financialYear', '==']],
+});

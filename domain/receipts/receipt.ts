@@ -5,7 +5,7 @@ import { languageSchema } from '../core/languages';
 import { instantSchema } from '../core/time';
 import { paiseSchema } from '../money/amount';
 import { financialYearSchema } from '../money/financialYear';
-import { paymentModeSchema } from '../payments/payment';
+import { type Payment, paymentModeSchema } from '../payments/payment';
 
 /** Everything that is printed, frozen at settlement. The trust's admins read it too. */
 export const receiptSchema = z.object({
@@ -56,6 +56,13 @@ export const receipts = defineCollection('receipts', receiptSchema);
 
 export const receiptIdOf = (paymentId: string, categoryId: string): string =>
   `${paymentId}_${categoryId}`;
+
+export const receiptIdsOf = ({ id, lines }: Payment): string[] =>
+  lines.map(({ categoryId }) => receiptIdOf(id, categoryId));
+
+/** Empty until settlement. After a refund these are void. */
+export const issuedReceiptIdsOf = (payment: Payment): string[] =>
+  payment.lines.some(({ receiptNumber }) => receiptNumber) ? receiptIdsOf(payment) : [];
 
 export const receiptNumberOf = (financialYear: string, sequence: number): string =>
   `${financialYear}/${String(sequence).padStart(6, '0')}`;

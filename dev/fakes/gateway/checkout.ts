@@ -1,12 +1,12 @@
-import type { onRequest } from 'firebase-functions/https';
 import Mustache from 'mustache';
 
 import { formatRupees } from '@domain/money/amount';
 
+import type { Endpoint } from '../../../functions/src/core/feature';
 import { checkoutPage } from './checkoutPage';
 import type { FakeGateway, FakeOrder } from './fakeGateway';
 import { playsFor } from './plays';
-import { deliverWebhook } from './webhooks';
+import type { Webhook } from './webhooks';
 
 const ORDERS_LISTED = 30;
 const loopbackOrigin = /^http:\/\/(localhost|127\.0\.0\.1):\d+(?=\/|$)/;
@@ -24,12 +24,11 @@ function returnUrlOf(order: FakeOrder, cameFrom: string): string {
 }
 
 /** Serves an order's checkout page, or the list of orders when the address names none. */
-export function checkoutHandler(options: {
-  gateway: FakeGateway;
-  webhookUrl: string;
-}): Parameters<typeof onRequest>[0] {
-  const { gateway, webhookUrl } = options;
-  return async (request, response) => {
+export const checkoutEndpoint = (
+  gateway: FakeGateway,
+  deliver: (webhook: Webhook) => Promise<unknown>,
+): Endpoint => ({
+  async handle(_context, request, response) {
     const order = gateway.orderOf(String(request.query.order));
     if (!order) {
       const newest = gateway.orders().sort((a, b) => b.expiresAt - a.expiresAt);
@@ -46,11 +45,11 @@ export function checkoutHandler(options: {
     }
 
     const chosen = [...usual, ...rare].find(({ name }) => name === request.body.play);
-    for (const webhook of chosen?.play() ?? []) await deliverWebhook(webhookUrl, webhook);
+    for (const webhook of chosen?.play() ?? []) await deliver(webhook);
     const next =
       'stay' in request.query
         ? `?order=${order.orderId}&stay`
         : returnUrlOf(order, String(request.body.cameFrom));
     response.redirect(303, next);
-  };
-}
+  },
+});

@@ -1,3 +1,28 @@
-import type { Feature } from '../../core/feature';
+import { givingCalls } from '@domain/payments/calls';
 
-export const givingFeature: Feature = {};
+import { serveCalls } from '../../core/calls';
+import { type Feature, onCreated } from '../../core/feature';
+import { recheck, startPayment } from './checkout';
+import { serveNotice } from './notices';
+import { receiptPdf } from './receiptFiles';
+import { paymentNotices } from './records';
+import { sweepPayments } from './settlement/sweep';
+import { paymentWebhook } from './settlement/webhook';
+import { listStatements, statementPdf } from './statements';
+
+export const givingFeature: Feature = {
+  calls: [
+    serveCalls(givingCalls, {
+      startDonation: startPayment,
+      startPledgePayment: startPayment,
+      recheck,
+      receiptPdf,
+      statements: listStatements,
+      statementPdf,
+    }),
+  ],
+  endpoints: { paymentWebhook },
+  // Few at a time, since each holds a PDF in memory.
+  triggers: { paymentNotice: onCreated(paymentNotices, serveNotice, { concurrency: 8 }) },
+  jobs: { sweepPayments: { every: 'minute', run: sweepPayments } },
+};
