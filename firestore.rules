@@ -41,7 +41,8 @@ service cloud.firestore {
           && user.mutedTopics.hasOnly(['payments', 'pledges', 'ads', 'support']);
       }
 
-      allow get: if isUser(userId);
+      // Also while it is being deleted, so that a deletion that failed can be finished.
+      allow get: if request.auth != null && request.auth.uid == userId && resource != null;
       allow update: if isUser(userId)
         && changesOnly(['displayName', 'language', 'sect', 'pan', 'address', 'mutedTopics'])
         && isProfile(request.resource.data);
@@ -49,6 +50,37 @@ service cloud.firestore {
 
     match /supportTickets/{ticketId} {
       allow read: if isUser(resource.data.userId);
+    }
+
+    match /mandirLayouts/{userId} {
+      function isIdol(idol) {
+        return idol.size() == 4
+          && idol.idolId.matches('jina-[0-9]{1,2}')
+          && idol.x + idol.y + idol.scale <= 3;
+      }
+
+      function isIdolAt(idols, index) {
+        return idols.size() <= index || isIdol(idols[index]);
+      }
+
+      // Rules have no loops.
+      function areIdols(idols) {
+        return idols is list && idols.size() <= 24
+          && isIdolAt(idols, 0) && isIdolAt(idols, 1) && isIdolAt(idols, 2)
+          && isIdolAt(idols, 3) && isIdolAt(idols, 4) && isIdolAt(idols, 5)
+          && isIdolAt(idols, 6) && isIdolAt(idols, 7) && isIdolAt(idols, 8)
+          && isIdolAt(idols, 9) && isIdolAt(idols, 10) && isIdolAt(idols, 11)
+          && isIdolAt(idols, 12) && isIdolAt(idols, 13) && isIdolAt(idols, 14)
+          && isIdolAt(idols, 15) && isIdolAt(idols, 16) && isIdolAt(idols, 17)
+          && isIdolAt(idols, 18) && isIdolAt(idols, 19) && isIdolAt(idols, 20)
+          && isIdolAt(idols, 21) && isIdolAt(idols, 22) && isIdolAt(idols, 23);
+      }
+
+      allow get: if isUser(userId);
+      allow create, update: if isUser(userId)
+        && request.resource.data.keys().hasOnly(['backgroundId', 'idols'])
+        && isText(request.resource.data.backgroundId, 1, 20)
+        && areIdols(request.resource.data.idols);
     }
 
     // Trusts
