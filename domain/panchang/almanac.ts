@@ -30,7 +30,14 @@ export function createAlmanac(
   published: PublishedRows = { days: [], observances: [] },
 ): Almanac {
   const keeper = createTithiKeeper(traditions[tradition], calendarPlace, published.days);
-  const observancesIn = createSchedule(keeper, yearlyRulesOf(tradition), published.observances);
+
+  // The tables are put together on first use, so that today's tithi does not wait for them.
+  let schedule: Almanac['observancesIn'] | undefined;
+  function observancesIn(range: DayRange): Observance[] {
+    schedule ??= createSchedule(keeper, yearlyRulesOf(tradition), published.observances);
+    return schedule(range);
+  }
+
   const observancesOn = remember((day) => observancesIn({ from: day, to: day }).sort(byPrecedence));
 
   function nextObserved(today: CivilDay): CivilDay {

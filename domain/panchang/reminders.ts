@@ -32,7 +32,7 @@ export const wantsReminders = ({ parvaTithis, festivals, sunset }: ReminderChoic
 
 export type Reminder = { at: number } & (
   | { kind: 'eve'; day: CivilDay; festivals: Observance[] }
-  | { kind: 'sunset'; sunset: number }
+  | { kind: 'sunset'; day: CivilDay; sunset: number }
   /** The last of a plan: asks for the app to be opened, so that reminders never stop unannounced. */
   | { kind: 'renew' }
 );
@@ -58,7 +58,7 @@ export function planReminders({ almanac, choices, place, zone, now }: ReminderSe
   for (let day = today; day < today + FURTHEST_DAYS && plan.length <= MOST_REMINDERS; day++) {
     const sunset = choices.sunset && place && dailyTimesOn(day, place)?.sunset;
     if (sunset) {
-      plan.push({ kind: 'sunset', sunset, at: sunset - choices.minutesBeforeSunset * MINUTE });
+      plan.push({ kind: 'sunset', day, sunset, at: sunset - choices.minutesBeforeSunset * MINUTE });
     }
     const festivals = choices.festivals
       ? almanac.observancesOn(day + 1).filter(({ kind, from }) => kind === 'parv' && from > day)
