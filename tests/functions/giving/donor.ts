@@ -1,9 +1,8 @@
-import { execFileSync } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 
 import { givingCalls } from '@domain/payments/calls';
 import { payments } from '@domain/payments/payment';
-import { pledges } from '@domain/pledges/pledge';
+import { newPledge, pledges } from '@domain/pledges/pledge';
 import { receiptIdsOf, receipts } from '@domain/receipts/receipt';
 
 import { getRow, getRows, setRow } from '../../../functions/src/core/documents';
@@ -12,6 +11,7 @@ import { receiveWebhook } from '../../../functions/src/features/giving/settlemen
 import { testBackend } from '../../support/backend';
 import { expectSoundLedger } from '../../support/ledger';
 import { makeTrust, makeUser } from '../../support/makers';
+import { textOfPdf } from '../../support/pdf';
 
 export const meena = { name: 'Meena Shah', pan: 'ABCDE1234F', address: '14 Tilak Nagar' };
 
@@ -54,24 +54,21 @@ export function testDonor() {
 
   async function pledge(rupees, category = world.categories[0], userId = world.user.id) {
     context.clock.advance(1);
-    const row = {
+    const row = newPledge({ ...world.place, id: category.placeId }, category, {
       id: randomUUID(),
-      placeId: category.placeId,
-      placeName: world.place.name,
       userId,
       devoteeName: 'Meenaben Kothari',
-      nameKeys: [],
-      categoryId: category.id,
-      categoryName: category.name,
       amountPaise: rupees * 100,
-      paidPaise: 0,
-      status: 'open',
-      adjustments: [],
-      createdBy: userId,
       createdAt: context.clock.now(),
-    };
+    });
     await setRow(context.db, pledges, row);
     return row;
+  }
+
+  async function beginAnew() {
+    await backend.reset();
+    context.clock.set('2026-09-14T10:00+05:30');
+    Object.assign(world, await makeTrust(context), { user: await makeUser(context) });
   }
 
   const world = {
@@ -79,6 +76,7 @@ export function testDonor() {
     user: null,
     place: null,
     categories: [],
+    beginAnew,
     ask,
     deliver,
     stored,
@@ -92,17 +90,10 @@ export function testDonor() {
       (await ask('startPledgePayment', pledgeForm(...shares))).payment,
     donate: async (changes = {}) => (await pay(await start(changes)))[0],
     sweep: () => sweepPayments(context),
-    textOfPdf: (key) =>
-      execFileSync('pdftotext', ['-layout', '-', '-'], {
-        input: context.media.read(key),
-      }).toString(),
+    textOfPdf: (key) => textOfPdf(context.media.read(key)),
   };
 
-  beforeEach(async () => {
-    await backend.reset();
-    context.clock.set('2026-09-14T10:00+05:30');
-    Object.assign(world, await makeTrust(context), { user: await makeUser(context) });
-  });
+  beforeEach(beginAnew);
   afterEach(async () => {
     jest.restoreAllMocks();
     await expectSoundLedger(context);
