@@ -32,7 +32,7 @@ const promiseSchema = z.strictObject({
 const onePledge = z.strictObject({ pledgeId: idSchema });
 const oneTrustPledge = onePledge.extend({ placeId: idSchema });
 const changed = z.object({ pledge: trustPledgeSchema });
-const cursorSchema = z.tuple([instantSchema, idSchema]).nullable();
+export const pledgeCursorSchema = z.tuple([instantSchema, idSchema]).nullable();
 /** The link expires, so ask for it at the tap and keep it nowhere. */
 const exported = z.object({ url: z.string(), fileName: z.string() });
 
@@ -62,8 +62,8 @@ export const pledgeCalls = defineCalls('pledges', {
   },
 
   list: {
-    input: pledgeFilterSchema.extend({ after: cursorSchema }),
-    output: z.object({ rows: z.array(trustPledgeSchema), next: cursorSchema }),
+    input: pledgeFilterSchema.extend({ after: pledgeCursorSchema }),
+    output: z.object({ rows: z.array(trustPledgeSchema), next: pledgeCursorSchema }),
   },
   pledgeTotals: { input: pledgeFilterSchema, output: pledgeTotalsSchema },
   paymentTotals: { input: bookFilterSchema, output: tallySchema },

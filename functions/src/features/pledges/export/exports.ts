@@ -1,0 +1,93 @@
+import type { Firestore } from 'firebase-admin/firestore';
+
+import { Refusal } from '@domain/core/refusal';
+import { HOUR, SECOND } from '@domain/core/time';
+import { indiaDateOf } from '@domain/money/financialYear';
+import { paymentDonors } from '@domain/payments/paymentDonor';
+import {
+  EXPORT_ROWS_MAX,
+  exportFiles,
+  type BookFilter,
+  type PledgeFilter,
+} from '@domain/pledges/books';
+import { pledgeSearch, receiptSearch, type Search } from '@domain/pledges/bookSearch';
+import { EXPORT_SECONDS } from '@domain/pledges/calls';
+import { expiredExports } from '@domain/pledges/queries';
+import type { Receipt } from '@domain/receipts/receipt';
+
+import { requireTrustAdmin, type Caller } from '../../../core/caller';
+import type { Context } from '../../../core/context';
+import { deleteRows, getRows, newId, setRow, type Identified } from '../../../core/documents';
+import { buildQuery, eachPage } from '../../../core/queries';
+import { spend, type RateLimit } from '../../../core/rateLimits';
+import { PRIVATE_LINK_LIFE } from '../../../providers/mediaStore';
+import { paymentColumns, pledgeColumns, type ReceiptWithDonor } from './columns';
+import { csvOf } from './csv';
+
+const exportLimit: RateLimit = { name: 'exports', max: 30, per: HOUR };
+
+async function exportBook<Row extends Identified>(
+  context: Context,
+  { placeId, period }: BookFilter,
+  caller: Caller,
+  book: { name: string; search: Search<Row>; write(pages: AsyncIterable<Row[]>): Promise<Buffer> },
+) {
+  const { db, media, clock } = context;
+  const { userId } = await requireTrustAdmin(context, caller, placeId, 'owner');
+  const counted = await buildQuery(db, ...book.search)
+    .limit(EXPORT_ROWS_MAX + 1)
+    .count()
+    .get();
+  if (counted.data().count > EXPORT_ROWS_MAX) {
+    throw new Refusal('resource-exhausted', 'pledges:error.exportTooLarge');
+  }
+  await spend(context, [exportLimit, userId]);
+
+  const bytes = await book.write(eachPage(db, ...book.search));
+  const id = newId();
+  const dates = period ? `${period.firstDay}-to-${period.lastDay}` : indiaDateOf(clock.now());
+  const fileName = `${book.name}-${dates}.csv`;
+  const key = `exports/${id}/${fileName}`;
+  // Noted before it is stored, so that no file can be left behind unknown.
+  const expiresAt = clock.now() + EXPORT_SECONDS * SECOND + PRIVATE_LINK_LIFE;
+  await setRow(db, exportFiles, { id, key, expiresAt });
+  await media.upload({ bytes, contentType: 'text/csv; charset=utf-8' }, key);
+  return { url: await media.urlFor(key), fileName };
+}
+
+async function* withDonors(
+  db: Firestore,
+  pages: AsyncIterable<Receipt[]>,
+): AsyncGenerator<ReceiptWithDonor[]> {
+  for await (const page of pages) {
+    const paymentIds = new Set(page.filter(({ is80G }) => is80G).map(({ paymentId }) => paymentId));
+    const found = await getRows(db, paymentDonors, [...paymentIds]);
+    const donors = new Map(found.map((donor) => [donor.id, donor]));
+    yield page.map((receipt) => ({ ...receipt, donor: donors.get(receipt.paymentId) }));
+  }
+}
+
+export const exportPayments = (context: Context, filter: BookFilter, caller: Caller) =>
+  exportBook(context, filter, caller, {
+    name: 'payments',
+    search: receiptSearch(filter),
+    write: (pages) => csvOf(paymentColumns, withDonors(context.db, pages)),
+  });
+
+export const exportPledges = (context: Context, filter: PledgeFilter, caller: Caller) =>
+  exportBook(context, filter, caller, {
+    name: 'pledges',
+    search: pledgeSearch(filter),
+    write: (pages) => csvOf(pledgeColumns, pages),
+  });
+
+export async function removeExpiredExports({ db, media, clock }: Context): Promise<void> {
+  for await (const page of eachPage(db, expiredExports, [clock.now()])) {
+    await Promise.all(page.map(({ key }) => media.remove(key)));
+    await deleteRows(
+      db,
+      exportFiles,
+      page.map(({ id }) => id),
+    );
+  }
+}
