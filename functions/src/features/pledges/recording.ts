@@ -52,7 +52,7 @@ async function createOnce(
   if (earlier) return repeated(earlier);
   const trust = openForPledges(place);
   if (category?.placeId !== placeId || !category.active) {
-    throw new Refusal('failed-precondition', 'pledges:error.categoryClosed');
+    throw new Refusal('failed-precondition', 'giving:error.categoryClosed');
   }
   await spend(context, [contact ? recordingLimit : ownPledgeLimit, authorId]);
 
