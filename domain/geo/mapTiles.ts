@@ -51,12 +51,13 @@ function openSheet(column: number, row: number): GeoJSONVT {
 }
 
 /** One SVG path for each layer of a tile, whose zoom is at least the sheets' own. */
-export function tilePaths(zoom: number, x: number, y: number): { layer: MapLayer; path: string }[] {
+export function tilePaths(zoom: number, x: number, y: number): Partial<Record<MapLayer, string>> {
   const levels = zoom - SHEET_ZOOM;
   const features = openSheet(x >> levels, y >> levels).getTile(zoom, x, y)?.features ?? [];
-  return mapLayers.flatMap((layer) => {
-    const feature = features.find(({ id }) => id === layer);
-    if (!feature) return [];
-    return { layer, path: feature.geometry.map((shape) => `M${shape.join('L')}`).join('') };
-  });
+  return Object.fromEntries(
+    features.map(({ id, geometry }) => [
+      id,
+      geometry.map((shape) => `M${shape.join('L')}`).join(''),
+    ]),
+  );
 }

@@ -18,17 +18,40 @@ export interface Size {
 /** A camera and the rectangle, in points, that shows what it sees. */
 export type MapView = Camera & Size;
 
-const worldSize = (zoom: number) => TILE_SIZE * 2 ** zoom;
+// The functions marked 'worklet' also run on the UI thread, for each frame of a gesture.
 
-export const clampZoom = (zoom: number): number => Math.min(MAX_ZOOM, Math.max(MIN_ZOOM, zoom));
+function worldSize(zoom: number): number {
+  'worklet';
+  return TILE_SIZE * 2 ** zoom;
+}
+
+function clampZoom(zoom: number): number {
+  'worklet';
+  return Math.min(MAX_ZOOM, Math.max(MIN_ZOOM, zoom));
+}
+
+export function toScreen(view: MapView, { x, y }: WorldPoint): { left: number; top: number } {
+  'worklet';
+  return {
+    left: (x - view.x) * worldSize(view.zoom) + view.width / 2,
+    top: (y - view.y) * worldSize(view.zoom) + view.height / 2,
+  };
+}
+
+export function dragged({ x, y, zoom }: Camera, right: number, down: number): Camera {
+  'worklet';
+  return { x: x - right / worldSize(zoom), y: y - down / worldSize(zoom), zoom };
+}
+
+/** Scales the map about the spot that lies so far right of and below the middle of the view. */
+export function pinched(camera: Camera, scale: number, right: number, down: number): Camera {
+  'worklet';
+  const zoom = clampZoom(camera.zoom + Math.log2(scale));
+  return dragged({ ...dragged(camera, -right, -down), zoom }, right, down);
+}
 
 export const pointsPerKm = (camera: Camera): number =>
   worldSize(camera.zoom) / worldWidthKm(unproject(camera).lat);
-
-export const toScreen = (view: MapView, { x, y }: WorldPoint): { left: number; top: number } => ({
-  left: (x - view.x) * worldSize(view.zoom) + view.width / 2,
-  top: (y - view.y) * worldSize(view.zoom) + view.height / 2,
-});
 
 export function cornersOf(view: MapView): [northWest: WorldPoint, southEast: WorldPoint] {
   const halfWidth = view.width / 2 / worldSize(view.zoom);

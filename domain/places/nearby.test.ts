@@ -4,11 +4,11 @@ import { distanceKm } from '../geo/distance';
 import { tilePaths } from '../geo/mapTiles';
 import { cameraShowing, MAX_ZOOM, tilesIn } from '../geo/mapView';
 import { project } from '../geo/mercator';
-import { emptySurvey, extendSurvey, nearbyPlaces } from './nearby';
+import { firstSpan, nearbyPlaces, readRing } from './nearby';
 import { clusterPins } from './pins';
 
 const jaipur = { lat: 26.9175, lon: 75.8037 };
-const anything = { type: null, sect: null };
+const anything = { type: 'all', sect: 'all' };
 const screen = { width: 360, height: 420 };
 
 const placeAt = (id, northKm, eastKm, more = {}) => ({
@@ -30,11 +30,11 @@ async function search(places, filter) {
     read.push(...found);
     return found;
   };
-  let survey = emptySurvey(jaipur);
-  const steps = [nearbyPlaces(survey, filter)];
-  while (steps.at(-1).nextRadiusKm) {
-    survey = await extendSurvey(survey, steps.at(-1).nextRadiusKm, readBox);
-    steps.push(nearbyPlaces(survey, filter));
+  const rings = [];
+  const steps = [];
+  for (let span = firstSpan; span; span = steps.at(-1).next) {
+    rings.push(await readRing(jaipur, span, readBox));
+    steps.push(nearbyPlaces(jaipur, rings, filter));
   }
   return { steps, read, result: steps.at(-1) };
 }
@@ -75,7 +75,7 @@ test('the range widens to 100 km only when nothing that matches is within 25', a
   ];
   const all = (await search(places, anything)).result;
   expect([idsOf(all.rows), all.widened, all.radiusKm]).toEqual([['near'], false, 25]);
-  const cows = (await search(places, { type: 'gaushala', sect: null })).result;
+  const cows = (await search(places, { type: 'gaushala', sect: 'all' })).result;
   expect([idsOf(cows.rows), cows.widened, cows.radiusKm]).toEqual([['corner'], true, 100]);
 });
 
@@ -102,9 +102,9 @@ describe('the map', () => {
 
   test('has the sea at Mumbai and none at Jaipur', () => {
     const layersAt = (point) =>
-      tilesIn({ ...project(point), zoom: 10, ...screen })
-        .flatMap(({ zoom, x, y }) => tilePaths(zoom, x, y))
-        .map(({ layer }) => layer);
+      tilesIn({ ...project(point), zoom: 10, ...screen }).flatMap(({ zoom, x, y }) =>
+        Object.keys(tilePaths(zoom, x, y)),
+      );
     expect(layersAt({ lat: 18.95, lon: 72.83 })).toContain('water');
     expect(layersAt(jaipur)).toContain('roads');
     expect(layersAt(jaipur)).not.toContain('water');
