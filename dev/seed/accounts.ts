@@ -1,3 +1,4 @@
+import { supportTickets, type SupportTicket } from '@domain/account/supportTicket';
 import type { Profile, User } from '@domain/account/user';
 import { userCodeOf } from '@domain/account/userCode';
 import { DAY } from '@domain/core/time';
@@ -28,7 +29,30 @@ export const seededUsers: Record<LoginName, User> = {
   editor: account('editor', 2401004, FIVE_YEARS, { displayName: 'Priya Sogani' }),
 };
 
-export async function seedAccounts({ db }: DevContext): Promise<void> {
+function ticketsOfDevotee(now: number): SupportTicket[] {
+  const writer = { userId: logins.devotee.uid, mobile: null, language: 'en' } as const;
+  const answer = 'Jai Jinendra. Open the Daan tab and tap Yearly statements: each year is one PDF.';
+  return [
+    {
+      ...writer,
+      id: 'ticket-statement',
+      message: 'My accountant wants all of last year’s receipts together. How do I get them?',
+      status: 'answered',
+      answers: [{ text: answer, answeredAt: now - 11 * DAY }],
+      createdAt: now - 12 * DAY,
+    },
+    {
+      ...writer,
+      id: 'ticket-village-mandir',
+      message: 'The mandir in our village is not listed. Can it be added?',
+      status: 'open',
+      answers: [],
+      createdAt: now - DAY,
+    },
+  ];
+}
+
+export async function seedAccounts({ db, clock }: DevContext): Promise<void> {
   await Promise.all(Object.values(seededUsers).map((user) => createUser(db, user)));
   const placeId = knownTrusts.mandir80G.place.id;
   const links = adminRoles.map((role) => {
@@ -36,4 +60,5 @@ export async function seedAccounts({ db }: DevContext): Promise<void> {
     return { id: trustAdminId(placeId, userId), placeId, userId, role };
   });
   await setRows(db, trustAdmins, links);
+  await setRows(db, supportTickets, ticketsOfDevotee(clock.now()));
 }

@@ -1,7 +1,6 @@
 import type { IncomingMessage } from 'node:http';
 
 import { users, type User } from '@domain/account/user';
-import { Refusal } from '@domain/core/refusal';
 import {
   trustAdminId,
   trustAdmins,
@@ -12,7 +11,7 @@ import {
 import { clientAddress } from './clientAddress';
 import type { Context } from './context';
 import { getRow } from './documents';
-import { notAllowed } from './refusals';
+import { notAllowed, signInNeeded } from './refusals';
 
 export interface Caller {
   /** Whose token came with the request. It outlives the account, so go by `requireUser`. */
@@ -36,7 +35,7 @@ export async function liveUser({ db }: Context, uid: string | null): Promise<Use
 
 export async function requireUser(context: Context, caller: Caller): Promise<User> {
   const user = await liveUser(context, caller.uid);
-  if (!user) throw new Refusal('unauthenticated', 'common:error.signInNeeded');
+  if (!user) throw signInNeeded();
   return user;
 }
 

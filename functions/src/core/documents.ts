@@ -44,6 +44,8 @@ export async function getRow<Row extends Identified>(
   from: Collection<Row>,
   id: string,
 ): Promise<Row | null> {
+  // An id may come as someone typed it, where a slash would name another document.
+  if (!id || id.includes('/')) return null;
   return rowOrNull(from, await docRef(db, from, id).get());
 }
 

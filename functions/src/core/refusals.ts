@@ -5,6 +5,8 @@ import { isMessageKey, Refusal, type MessageKey } from '@domain/core/refusal';
 export const badRequest = (field: string, reason: MessageKey = 'common:error.badRequest') =>
   new Refusal('invalid-argument', reason, { field });
 
+export const signInNeeded = () => new Refusal('unauthenticated', 'common:error.signInNeeded');
+
 export const notAllowed = () => new Refusal('permission-denied', 'common:error.notAllowed');
 
 /** Checks what a client sent, or refuses it naming the first bad field. */

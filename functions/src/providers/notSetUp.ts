@@ -1,8 +1,6 @@
 import { Refusal } from '@domain/core/refusal';
 
-function refuse(): never {
-  throw new Refusal('unimplemented', 'common:error.notSetUp');
-}
+const refuse = () => Promise.reject(new Refusal('unimplemented', 'common:error.notSetUp'));
 
 /** The empty place of an adapter: each of its methods answers "not set up". */
 export const notSetUp = <Provider extends object>(): Provider =>

@@ -8,7 +8,7 @@ export interface PushDevice {
 export interface PushPayload {
   title: string;
   body: string;
-  /** A deep-link path such as `receipt/ID`. The app looks for it in the push's `data.link`. */
+  /** A deep-link path such as `receipt/ID`. The app reads FCM's `data.link`, and APNs' `body.link`. */
   link: string;
 }
 
