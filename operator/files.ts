@@ -16,6 +16,8 @@ export async function readTextFile(file: string): Promise<string> {
   try {
     return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
   } catch {
-    throw new OperatorError(`${file}: it is not UTF-8 text. In Excel, save it as "CSV UTF-8".`);
+    throw new OperatorError(
+      `${file}: it is not UTF-8 text. Save it again as UTF-8 (in Excel, "CSV UTF-8").`,
+    );
   }
 }

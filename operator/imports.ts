@@ -16,6 +16,7 @@ export interface ImportTally {
   added: number;
   changed: number;
   unchanged: number;
+  notes?: string[];
 }
 
 export interface Importer<Item = unknown> {
@@ -23,7 +24,7 @@ export interface Importer<Item = unknown> {
   description: string;
   /** Checks a whole file, or throws an OperatorError. Every file is read before any is written. */
   read(file: string): Promise<Item[]>;
-  write(context: Context, items: Item[]): Promise<ImportTally>;
+  write(context: Context, items: Item[], print: Outside['print']): Promise<ImportTally>;
 }
 
 export const defineImport = <Item>(importer: Importer<Item>): Importer => importer;
@@ -68,8 +69,10 @@ export function addImportCommand(
     .action(async (kind: string, files: string[]) => {
       for (const importer of importers.filter((each) => each.kind === kind)) {
         const items = (await Promise.all(files.map((file) => importer.read(file)))).flat();
-        const { added, changed, unchanged } = await importer.write(await outside.connect(), items);
+        const tally = await importer.write(await outside.connect(), items, outside.print);
+        const { added, changed, unchanged, notes = [] } = tally;
         outside.print(`${kind}: ${added} added, ${changed} changed, ${unchanged} unchanged`);
+        for (const note of notes) outside.print(note);
       }
     });
 }

@@ -10,6 +10,7 @@ import { sendCode } from '../../functions/src/features/signIn/codes';
 import { testBackend } from '../support/backend';
 import { callOverHttp, exchangeToken, functionUrl } from '../support/http';
 import { freshMobile, makeUser } from '../support/makers';
+import { countOutcomes, outcome } from '../support/outcomes';
 
 jest.mock('firebase-functions/logger');
 
@@ -33,16 +34,6 @@ const check = (code, to = mobile) =>
   call(signInCalls, 'checkCode', { mobile: to, code, ...choices });
 const uidIn = ({ token }) => JSON.parse(Buffer.from(token.split('.')[1], 'base64url')).uid;
 const otherThan = (code, step = 1) => String((Number(code) + step) % 1e6).padStart(6, '0');
-const outcome = (attempt) =>
-  attempt.then(
-    () => 'ok',
-    (error) => error.reason?.split('.')[1] ?? error,
-  );
-
-async function countOutcomes(length, attempt) {
-  const outcomes = await Promise.all(Array.from({ length }, (_, index) => outcome(attempt(index))));
-  return outcomes.reduce((counts, name) => ({ ...counts, [name]: (counts[name] ?? 0) + 1 }), {});
-}
 
 test('a code that arrives by SMS signs in, through the deployed function and Auth', async () => {
   const typed = `0${mobile.slice(3, 8)}-${mobile.slice(8)}`;
