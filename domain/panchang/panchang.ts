@@ -23,10 +23,10 @@ export interface Limb {
 export interface Panchang extends LunarMonth {
   sunrise: number | null;
   sunset: number | null;
+  /** Sunrise, or the hour that stands in for it. */
+  dawn: number;
   tithi: Limb;
   nakshatra: Limb;
-  yoga: Limb;
-  karana: Limb;
 }
 
 function limbAt(instant: number, motion: Motion, parts: number): Limb {
@@ -38,6 +38,10 @@ function limbAt(instant: number, motion: Motion, parts: number): Limb {
     endsAt: toInstant(timeOfReaching(motion, (count + 1) * width, time)),
   };
 }
+
+export const yogaAt = (instant: number): Limb => limbAt(instant, sunAndMoon, 27);
+
+export const karanaAt = (instant: number): Limb => limbAt(instant, elongation, 60);
 
 export const tithiAt = (instant: number): TithiCount =>
   Math.floor(elongation.at(toSkyTime(instant)) / 12);
@@ -56,9 +60,8 @@ export function panchangOn(day: CivilDay, site: Site): Panchang {
     year,
     sunrise,
     sunset: sunsetOn(day, site),
+    dawn,
     tithi: limbAt(dawn, elongation, 30),
     nakshatra: limbAt(dawn, siderealMoon, 27),
-    yoga: limbAt(dawn, sunAndMoon, 27),
-    karana: limbAt(dawn, elongation, 60),
   };
 }

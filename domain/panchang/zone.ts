@@ -1,4 +1,4 @@
-import { tzOffset } from '@date-fns/tz';
+import { tzOffset } from '@date-fns/tz/tzOffset';
 import { DAY, INDIA_ZONE, MINUTE } from '../core/time';
 import { type CivilDay, cyclic } from './civilDay';
 

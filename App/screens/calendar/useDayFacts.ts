@@ -6,7 +6,7 @@ import { townName } from '@domain/geo/town';
 import { dailyTimesOn, pachchakkhans } from '@domain/panchang/dailyTimes';
 import type { KeptDay } from '@domain/panchang/keptDay';
 import { fullTithiName, karanaName, nakshatraName, yogaName } from '@domain/panchang/names';
-import { panchangOn, type Limb } from '@domain/panchang/panchang';
+import { karanaAt, panchangOn, yogaAt, type Limb } from '@domain/panchang/panchang';
 import { nameTithi, type NamedTithi } from '@domain/panchang/tithi';
 import { traditions, type TraditionId } from '@domain/panchang/traditions';
 import { wallClock } from '@domain/panchang/zone';
@@ -27,7 +27,8 @@ export function useDayFacts(kept: KeptDay, tradition: TraditionId) {
   const calendarPlace = useCalendarPlace();
   const city = townName(calendarPlace, language);
   const site = home ?? calendarPlace;
-  const sky = panchangOn(kept.day, site);
+  const { dawn, ...chief } = panchangOn(kept.day, site);
+  const sky = { ...chief, yoga: yogaAt(dawn), karana: karanaAt(dawn) };
   const ownTithi = nameTithi(sky.tithi.number - 1);
 
   function until({ endsAt }: Limb): string {

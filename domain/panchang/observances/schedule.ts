@@ -44,9 +44,12 @@ export const byPrecedence = (one: Observance, other: Observance): number =>
   Number(other.great ?? false) - Number(one.great ?? false) ||
   lengthOf(one) - lengthOf(other);
 
-/** A published row stands for the occurrence that is less than half a cycle away from it. */
-const HALF_YEAR = 170;
-const HALF_FORTNIGHT = 7;
+/** How many days from its computed date a row may put an observance. Sanghs can be a month apart. */
+export const furthestMoveOf = (kind: ObservanceKind): number => (kind === 'parva_tithi' ? 3 : 45);
+
+/** Rows are checked at Mumbai, and another calendar place can compute a day or two differently. */
+const standsFor = (published: CivilDay, computed: CivilDay, kind: ObservanceKind) =>
+  Math.abs(published - computed) <= furthestMoveOf(kind) + 2;
 
 /** Returns the function that lists a tradition's observances that touch a range, in date order. */
 export function createSchedule(
@@ -86,7 +89,7 @@ export function createSchedule(
     let announced: CivilDay | undefined;
     for (const { rule, day } of published) {
       if (!rule?.great || !('daysBeforeSamvatsari' in rule.timing)) continue;
-      if (Math.abs(day - computed) > HALF_YEAR) continue;
+      if (!standsFor(day + rule.timing.daysBeforeSamvatsari, computed, rule.kind)) continue;
       if (rule.timing.daysBeforeSamvatsari === 0) return day;
       announced = day + rule.timing.daysBeforeSamvatsari;
     }
@@ -134,11 +137,7 @@ export function createSchedule(
   }
 
   const isMoved = ({ id, kind, from }: Observance) =>
-    published.some(
-      ({ observanceId, day }) =>
-        observanceId === id &&
-        Math.abs(day - from) < (kind === 'parva_tithi' ? HALF_FORTNIGHT : HALF_YEAR),
-    );
+    published.some(({ observanceId, day }) => observanceId === id && standsFor(day, from, kind));
 
   function asPublished({ rule, day, ...row }: (typeof published)[number]): Observance {
     const computed = rule && occurrence(rule, lunarYearAt(keeper.sunriseTithi(day)));
@@ -151,7 +150,7 @@ export function createSchedule(
     const first = keeper.sunriseTithi(from) - 4;
     const last = keeper.sunriseTithi(to) + 4;
     // An announced Samvatsari can bring the days tied to it from a month away.
-    const slack = published.length > 0 ? 35 : 0;
+    const slack = published.length > 0 ? furthestMoveOf('parv') : 0;
     const computed = [...yearlyNear(first - slack, last + slack), ...fortnightlyNear(first, last)];
     const nearby = published.filter(({ day }) => day >= from - slack && day <= to);
     return [...computed.filter((observance) => !isMoved(observance)), ...nearby.map(asPublished)]
