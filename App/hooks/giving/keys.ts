@@ -1,3 +1,5 @@
+import type { QueryClient } from '@tanstack/react-query';
+
 import { ACCOUNT } from '@/services/queryClient';
 
 type UserId = string | null;
@@ -10,3 +12,11 @@ export const givingKeys = {
   summary: (userId: UserId) => [ACCOUNT, userId, 'givingSummary'],
   statements: (userId: UserId, year: string) => [ACCOUNT, userId, 'statements', year],
 };
+
+/** A payment's result changes the history, the totals, the statements and the pledges. */
+export function refreshAfterResult(client: QueryClient, userId: UserId): void {
+  void client.invalidateQueries({
+    queryKey: [ACCOUNT, userId],
+    predicate: ({ queryKey }) => queryKey[2] !== 'payment',
+  });
+}

@@ -8,13 +8,16 @@ import {
   type Started,
   type StartPledgePayment,
 } from '@domain/payments/calls';
-import { payments, type Payment } from '@domain/payments/payment';
+import { outcomeOf, payments, type Payment } from '@domain/payments/payment';
 import { paymentDonors } from '@domain/payments/paymentDonor';
 
 import { callServer } from '../firebase/calls';
 import { readDocument } from '../firebase/documents';
 
 const notFound = () => new Refusal('not-found', 'giving:error.paymentNotFound');
+
+export const isUndecided = (payment: Payment): boolean =>
+  ['unpaid', 'processing'].includes(outcomeOf(payment));
 
 export const startPayment = (request: StartDonation | StartPledgePayment): Promise<Started> =>
   'shares' in request
