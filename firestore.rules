@@ -83,6 +83,39 @@ service cloud.firestore {
         && areIdols(request.resource.data.idols);
     }
 
+    match /ads/{adId} {
+      function postersFields() {
+        return ['userId', 'title', 'body', 'category', 'city', 'contact', 'status', 'submittedAt'];
+      }
+
+      function isContact(contact) {
+        return contact.matches('[\\w.+-]+@[a-z0-9-]+(\\.[a-z0-9-]+)*\\.[a-z]{2,}')
+          || (contact.matches('https://[a-z0-9-]+(\\.[a-z0-9-]+)*\\.[a-z]{2,}([/?#]\\S*)?')
+            && !contact.matches('.*\\D(91|0)?[6-9]\\d{9}(\\D.*)?'));
+      }
+
+      // Whatever its poster writes goes back for review.
+      function isOwnSubmission(ad) {
+        return isUser(ad.userId)
+          && ad.status == 'pending'
+          && ad.submittedAt is int
+          && isText(ad.title, 1, 60)
+          && isText(ad.body, 1, 500)
+          && ad.category in ['shop', 'food', 'services', 'education', 'travel', 'other']
+          && isText(ad.city, 1, 120)
+          && isText(ad.contact, 1, 200)
+          && isContact(ad.contact);
+      }
+
+      allow read: if resource.data.status == 'approved' || isUser(resource.data.userId);
+      allow create: if isOwnSubmission(request.resource.data)
+        && adId.matches('[a-z0-9][a-z0-9-]{0,39}')
+        && request.resource.data.keys().hasOnly(postersFields());
+      allow update: if isOwnSubmission(request.resource.data)
+        && resource.data.userId == request.auth.uid
+        && changesOnly(postersFields());
+    }
+
     // Trusts
 
     match /places/{placeId} {
@@ -142,9 +175,9 @@ service cloud.firestore {
       allow read: if isAdminOf(resource.data.placeId);
     }
 
+    // A trust lists its pledges through a function: `userId` would show which numbers have accounts.
     match /pledges/{pledgeId} {
       allow read: if isUser(resource.data.userId);
-      allow read: if isAdminOf(resource.data.placeId);
     }
 
     match /givingSummaries/{userId} {
