@@ -1,12 +1,4 @@
-import {
-  deleteDoc,
-  doc,
-  getDocFromServer,
-  setDoc,
-  updateDoc,
-  type DocumentData,
-  type DocumentSnapshot,
-} from 'firebase/firestore';
+import { doc, getDocFromServer, setDoc, type DocumentSnapshot } from 'firebase/firestore';
 
 import { idSchema, type Collection } from '@domain/core/collections';
 
@@ -35,22 +27,13 @@ export async function readDocument<Row extends Identified>(
   return rowOf(from, await reach(() => getDocFromServer(reference(from, id))));
 }
 
-/** A write that timed out may still land, so a retry must reuse its id. */
+/**
+ * Creates the document, or sets these fields of it. A write that timed out may still land, so a
+ * retry must reuse its id.
+ */
 export function writeDocument<Row extends Identified>(
   into: Collection<Row>,
-  { id, ...fields }: Row,
+  { id, ...fields }: Partial<NoInfer<Row>> & Identified,
 ): Promise<void> {
-  return reach(() => setDoc(reference(into, id), fields));
-}
-
-export function changeDocument<Row extends Identified>(
-  within: Collection<Row>,
-  id: string,
-  changes: Partial<Omit<Row, 'id'>>,
-): Promise<void> {
-  return reach(() => updateDoc(reference(within, id), changes as DocumentData));
-}
-
-export function removeDocument(from: Collection, id: string): Promise<void> {
-  return reach(() => deleteDoc(reference(from, id)));
+  return reach(() => setDoc(reference(into, id), fields, { merge: true }));
 }
