@@ -1,0 +1,107 @@
+import {
+  createAudioPlayer,
+  setAudioModeAsync,
+  type AudioPlayer,
+  type AudioStatus,
+} from 'expo-audio';
+
+import type { MediaItem } from '@domain/media/mediaItem';
+
+import { neighbourOf, usePlayer } from '@/state/playerStore';
+
+import { publicFileAddress } from '../files';
+import { STALL_LIMIT } from './catalogue';
+
+let player: AudioPlayer | undefined;
+let stall: ReturnType<typeof setTimeout> | undefined;
+let resumeAtSec = 0;
+
+function enter(phase: 'loading' | 'playing' | 'paused' | 'failed'): void {
+  clearTimeout(stall);
+  usePlayer.setState({ phase });
+  if (phase === 'loading') stall = setTimeout(() => enter('failed'), STALL_LIMIT);
+  // Otherwise it would start by itself whenever the network came back.
+  if (phase === 'failed') player?.pause();
+}
+
+function follow(status: AudioStatus): void {
+  const { phase, current } = usePlayer.getState();
+  if (!current || phase === 'failed') return;
+  if (status.error) return enter('failed');
+  if (status.didJustFinish) return finish();
+  if (resumeAtSec > 0) {
+    if (status.isLoaded) seekBhajan(resumeAtSec);
+    return;
+  }
+  usePlayer.setState({ positionSec: status.currentTime });
+  // The lock screen, a phone call and headphones all play and pause without asking the app.
+  if (status.playing && !status.isBuffering) enter('playing');
+  else if (phase === 'playing') enter(status.isBuffering ? 'loading' : 'paused');
+}
+
+function finish(): void {
+  if (neighbourOf(usePlayer.getState(), 1)) return skipBhajan(1);
+  pauseBhajan();
+  seekBhajan(0);
+}
+
+function openPlayer(): AudioPlayer {
+  // The lock screen shows its controls only for a player that does not mix with others.
+  void setAudioModeAsync({
+    playsInSilentMode: true,
+    shouldPlayInBackground: true,
+    interruptionMode: 'doNotMix',
+  });
+  // In the background, iOS would not give the session back for the next bhajan.
+  const opened = createAudioPlayer(null, { keepAudioSessionActive: true });
+  opened.addListener('playbackStatusUpdate', follow);
+  return opened;
+}
+
+export function playBhajan(item: MediaItem, queue: readonly MediaItem[], fromSec = 0): void {
+  player ??= openPlayer();
+  resumeAtSec = fromSec;
+  usePlayer.setState({ current: item, queue, positionSec: fromSec });
+  enter('loading');
+  player.replace({ uri: publicFileAddress(item.storageKey) });
+  // On Android this also starts the service that keeps it playing with the screen off.
+  player.setActiveForLockScreen(
+    true,
+    { title: item.title },
+    { showSeekBackward: true, showSeekForward: true },
+  );
+  player.play();
+}
+
+export function pauseBhajan(): void {
+  if (usePlayer.getState().phase === 'failed') return;
+  player?.pause();
+  enter('paused');
+}
+
+/** After a failure this loads the file again, and goes on from where it broke off. */
+export function resumeBhajan(): void {
+  const { current, queue, phase, positionSec } = usePlayer.getState();
+  if (current && phase === 'failed') return playBhajan(current, queue, positionSec);
+  enter('loading');
+  player?.play();
+}
+
+export function seekBhajan(positionSec: number): void {
+  resumeAtSec = 0;
+  usePlayer.setState({ positionSec });
+  void player?.seekTo(positionSec);
+}
+
+export function skipBhajan(step: 1 | -1): void {
+  const state = usePlayer.getState();
+  const neighbour = neighbourOf(state, step);
+  if (neighbour) playBhajan(neighbour, state.queue);
+}
+
+export function closeBhajan(): void {
+  usePlayer.setState({ current: null, queue: [] });
+  enter('paused');
+  player?.pause();
+  player?.setActiveForLockScreen(false);
+}
