@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 
 import { usePushes } from '@/hooks/account/usePushes';
 import { useReminderScheduling } from '@/hooks/calendar/useReminderScheduling';
+import { useInterruptedPayment } from '@/hooks/giving/useInterruptedPayment';
 import { useSettingsSharing } from '@/hooks/useSettingsSharing';
 import { followSignIn } from '@/services/session';
 
@@ -11,5 +12,6 @@ export function BackgroundWork() {
   useSettingsSharing();
   useReminderScheduling();
   usePushes();
+  useInterruptedPayment();
   return null;
 }

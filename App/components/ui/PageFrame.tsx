@@ -16,6 +16,8 @@ import { Inline, Stack } from './Stack';
 export interface PageFrameProps {
   /** Icon buttons: beside the back button, or on a tab beside the title. */
   actions?: ReactNode;
+  /** Beside the back button, for a title that must stay in view. */
+  barTitle?: string;
   /** Stays in view above the keyboard. Keep it to the main button and a line. */
   footer?: ReactNode;
   /** In place of leaving the screen, for one with steps. */
@@ -38,7 +40,7 @@ function useIsPushed(): boolean {
 
 /** What every screen has around its content. `Page` and `ListPage` add the scrolling. */
 export function PageFrame(props: PageFrameProps & { children: ReactNode }) {
-  const { actions, footer, onBack, plain, testID, children } = props;
+  const { actions, barTitle, footer, onBack, plain, testID, children } = props;
   const { t } = useTranslation();
   const navigation = useNavigation();
   const colors = useColors();
@@ -62,6 +64,17 @@ export function PageFrame(props: PageFrameProps & { children: ReactNode }) {
             onPress={onBack ?? (() => navigation.goBack())}
             testID="back"
           />
+          {barTitle ? (
+            <AppText
+              variant="strong"
+              numberOfLines={1}
+              maxScale={1.3}
+              style={styles.fill}
+              testID="bar-title"
+            >
+              {barTitle}
+            </AppText>
+          ) : null}
           <Inline gap="xs" style={styles.actions}>
             {actions}
           </Inline>

@@ -1,5 +1,6 @@
 import type { ScreenTable } from '@/navigation/screenTable';
 
+import { CreditsScreen } from './CreditsScreen';
 import { DonorDetailsScreen } from './DonorDetailsScreen';
 import { SignInScreen } from './SignInScreen';
 
@@ -12,4 +13,5 @@ export type ProfileRoutes = {
 export const profileScreens: ScreenTable<ProfileRoutes> = {
   SignIn: { path: 'sign-in', screen: () => SignInScreen },
   DonorDetails: { path: 'profile/details', screen: () => DonorDetailsScreen },
+  Credits: { path: 'credits', screen: () => CreditsScreen },
 };
