@@ -12,6 +12,8 @@ import { useCalendarWords } from '@/hooks/calendar/useCalendarWords';
 import { useHomePlace, useToday } from '@/hooks/calendar/useToday';
 import { ObservanceCard } from '@/screens/calendar/ObservanceCard';
 import { PlacePrompt, TraditionPrompt } from '@/screens/calendar/Prompts';
+import { LatestNews } from '@/screens/places/LatestNews';
+import { NearbyEvents } from '@/screens/places/NearbyEvents';
 import type { Almanac } from '@domain/panchang/almanac';
 import type { CivilDay } from '@domain/panchang/civilDay';
 
@@ -78,6 +80,8 @@ export function HomeScreen() {
           <Shortcuts />
           <NextObservance almanac={almanac} today={today} />
           <ThoughtCard today={today} />
+          <NearbyEvents around={home} />
+          <LatestNews />
         </>
       )}
     </Page>
