@@ -3,7 +3,8 @@ const moduleNameMapper = {
   '^@domain/(.*)$': '<rootDir>/domain/$1',
 };
 const modulePathIgnorePatterns = ['<rootDir>/dist', '<rootDir>/.cache'];
-const esmOnly = 'geojson-vt|supercluster|kdbush|lipilekhika';
+const esmOnly =
+  'geojson-vt|supercluster|kdbush|lipilekhika|fontkit|linebreak|brotli|dfa|unicode-trie|unicode-properties';
 
 const onNode = (displayName, testMatch, options) => ({
   displayName,

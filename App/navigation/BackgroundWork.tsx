@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 
 import { usePushes } from '@/hooks/account/usePushes';
+import { useLocationFollowing } from '@/hooks/calendar/useLocationFollowing';
 import { useReminderScheduling } from '@/hooks/calendar/useReminderScheduling';
 import { useInterruptedPayment } from '@/hooks/giving/useInterruptedPayment';
 import { useSettingsSharing } from '@/hooks/useSettingsSharing';
@@ -11,6 +12,7 @@ export function BackgroundWork() {
   useEffect(() => void followSignIn().catch(console.warn), []);
   useSettingsSharing();
   useReminderScheduling();
+  useLocationFollowing();
   usePushes();
   useInterruptedPayment();
   return null;

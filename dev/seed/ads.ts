@@ -1,16 +1,14 @@
-import sharp from 'sharp';
-
 import { ads, type Ad } from '@domain/ads/ad';
 import { DAY } from '@domain/core/time';
-import type { PlaceType } from '@domain/places/place';
+import { places } from '@domain/places/place';
 
-import { setRows } from '../../functions/src/core/documents';
-import { cleanPicture } from '../../functions/src/features/uploads/cleanPicture';
+import { requireRow, setRows } from '../../functions/src/core/documents';
 import type { DevContext } from '../context';
 import { logins } from '../logins';
-import { drawScene } from './places/scenery';
+import { knownTrusts } from './knownTrusts';
 
-type Sample = Pick<Ad, 'title' | 'body' | 'category'> & Partial<Ad> & { scene?: PlaceType };
+type Sample = Pick<Ad, 'title' | 'body' | 'category'> &
+  Partial<Ad> & { pictureOf?: keyof typeof knownTrusts };
 
 const devotee = logins.devotee.uid;
 
@@ -19,7 +17,7 @@ const samples: Sample[] = [
     title: 'Namuna Yatra: Shikharji in ten days',
     body: 'A group yatra by train, with Jain meals before sunset and a doli for elders.',
     category: 'travel',
-    scene: 'mandir',
+    pictureOf: 'mandir80G',
   },
   {
     title: 'नमूना शुद्ध टिफ़िन सेवा',
@@ -61,22 +59,13 @@ const samples: Sample[] = [
     body: 'દેરાસરની નજીક સ્વચ્છ રૂમ અને ચૌવિહારની વ્યવસ્થા.',
     category: 'travel',
     city: 'Ahmedabad, Gujarat',
-    scene: 'dharmshala',
   },
 ];
 
-export async function seedAds({ db, media, clock }: DevContext): Promise<void> {
-  const rows = samples.map(async ({ scene, ...sample }, index): Promise<Ad> => {
+export async function seedAds({ db, clock }: DevContext): Promise<void> {
+  const rows = samples.map(async ({ pictureOf, ...sample }, index): Promise<Ad> => {
     const userId = sample.userId ?? logins.editor.uid;
-    let image = null;
-    if (scene) {
-      const drawn = await sharp(Buffer.from(drawScene(scene, 'dawn')))
-        .jpeg()
-        .toBuffer();
-      const { bytes, ...measures } = await cleanPicture(drawn);
-      image = { ...measures, storageKey: `ads/${userId}/${index}.jpg` };
-      await media.upload({ bytes, contentType: 'image/jpeg' }, image.storageKey);
-    }
+    const trust = pictureOf && (await requireRow(db, places, knownTrusts[pictureOf].place.id));
     return {
       id: `ad-${index}`,
       userId,
@@ -86,7 +75,7 @@ export async function seedAds({ db, media, clock }: DevContext): Promise<void> {
       submittedAt: clock.now() - (index + 1) * DAY,
       expiresAt: clock.now() + (29 - index) * DAY,
       reason: null,
-      image,
+      image: trust?.headerPhoto ?? null,
       ...sample,
     };
   });

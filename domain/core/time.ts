@@ -3,9 +3,5 @@ import { z } from 'zod';
 /** Every stored or sent instant is in milliseconds since 1970, which survives JSON unchanged. */
 export const instantSchema = z.int();
 
-export const SECOND = 1000;
-export const MINUTE = 60 * SECOND;
-export const HOUR = 60 * MINUTE;
-export const DAY = 24 * HOUR;
-
-export const INDIA_ZONE = 'Asia/Kolkata';
+// Apart, so that the panchang engine can have them without loading zod.
+export * from './clock';

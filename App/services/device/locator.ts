@@ -17,7 +17,10 @@ export const locator: Locator = {
       const { coords } =
         (await Location.getLastKnownPositionAsync({ maxAge: 5 * MINUTE })) ??
         (await timeLimit(
-          Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.Balanced }),
+          Location.getCurrentPositionAsync({
+            accuracy: Location.Accuracy.Balanced,
+            mayShowUserSettingsDialog: ask,
+          }),
           20 * SECOND,
         ));
       return { status: 'found', lat: coords.latitude, lon: coords.longitude };
