@@ -43,6 +43,14 @@ export function indexFor({ from, where, orderBy }: QueryShape): CompositeIndex |
   return { collectionGroup: from.name, queryScope: 'COLLECTION', fields };
 }
 
+/** Firestore would index each entry of these lists and maps, though no query looks into them. */
+const unindexed = [
+  [purgedCollections.rateLimits, 'uses'],
+  ['givingSummaries', 'years'],
+  ['givingSummaries', 'placeNames'],
+  ['trustTotals', 'categories'],
+];
+
 export const fieldOverrides = [
   ...Object.values(purgedCollections).map((collectionGroup) => ({
     collectionGroup,
@@ -50,7 +58,7 @@ export const fieldOverrides = [
     ttl: true,
     indexes: [],
   })),
-  { collectionGroup: purgedCollections.rateLimits, fieldPath: 'uses', indexes: [] },
+  ...unindexed.map(([collectionGroup, fieldPath]) => ({ collectionGroup, fieldPath, indexes: [] })),
 ];
 
 export async function deriveIndexes(): Promise<CompositeIndex[]> {

@@ -1,37 +1,28 @@
 import { useLinkTo } from '@react-navigation/native';
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { sharePushToken } from '@/services/account/pushes';
 import type { NotificationChannel } from '@/services/device/types';
 import { device } from '@/services/outside';
+import { ACCOUNT, queryClient } from '@/services/queryClient';
 import { useUserId } from '@/state/sessionStore';
 
-const PERMISSION = ['notificationsAllowed'];
+import { useNotificationPermission } from '../useNotificationPermission';
 
 function useChannel(): NotificationChannel {
   const { t } = useTranslation('account');
   return { id: 'updates', name: t('notifications.channel') };
 }
 
-/** Read again on each return to the app, since the phone's settings can change it. */
-export function usePushPermission() {
-  const client = useQueryClient();
-  const channel = useChannel();
-  const { data } = useQuery({ queryKey: PERMISSION, queryFn: () => device().notifier.isAllowed() });
-  const asking = useMutation({
-    mutationFn: () => device().notifier.ask(channel),
-    onSuccess: (isAllowed) => client.setQueryData(PERMISSION, isAllowed),
-  });
-  return { isAllowed: data, asking };
-}
+export const usePushPermission = () => useNotificationPermission(useChannel());
 
 /** A query, so that a round which failed runs again on reconnecting and on return to the app. */
 export function usePushToken() {
   const userId = useUserId();
   const channel = useChannel();
-  const { isAllowed } = usePushPermission();
+  const { isAllowed } = useNotificationPermission(channel);
   return useQuery({
     queryKey: ['pushToken', userId, isAllowed, channel],
     queryFn: () => sharePushToken(channel).then(() => true),
@@ -40,13 +31,15 @@ export function usePushToken() {
   });
 }
 
-/** Keeps the server's copy of the token right, and opens the screen that a tapped notification names. */
+/** Keeps the server's copy of the token right, and opens what a tapped notification names. */
 export function usePushes(): void {
   const linkTo = useLinkTo();
   usePushToken();
   useEffect(
     () =>
       device().notifier.onTap((link) => {
+        // The screen may be open already, showing what stood before the news.
+        void queryClient.invalidateQueries({ queryKey: [ACCOUNT] });
         try {
           linkTo(`/${link}`);
         } catch {

@@ -1,4 +1,3 @@
-import { openSettings } from 'expo-linking';
 import { useTranslation } from 'react-i18next';
 
 import { pushTopics, type PushTopic, type User } from '@domain/account/user';
@@ -25,27 +24,18 @@ const iconOf: Record<PushTopic, IconName> = {
 
 function PermissionNotice() {
   const { t } = useTranslation('account');
-  const { isAllowed, asking } = usePushPermission();
+  const { isAllowed, ask, wasAsked, openSettings } = usePushPermission();
   const { error } = usePushToken();
 
   if (isAllowed !== false) return <ErrorNotice error={error} />;
   // After a refusal the system may never ask again, and only its settings can allow them.
-  return asking.isSuccess || asking.isError ? (
+  return wasAsked ? (
     <Notice tone="caution" text={t('notifications.blocked')} testID="pushes-blocked">
-      <Button
-        compact
-        label={t('notifications.openSettings')}
-        onPress={() => openSettings().catch(console.warn)}
-      />
+      <Button compact label={t('notifications.openSettings')} onPress={openSettings} />
     </Notice>
   ) : (
     <Notice tone="caution" icon="notifications-off-outline" text={t('notifications.off')}>
-      <Button
-        compact
-        label={t('notifications.allow')}
-        onPress={asking.mutate}
-        testID="allow-pushes"
-      />
+      <Button compact label={t('notifications.allow')} onPress={ask} testID="allow-pushes" />
     </Notice>
   );
 }

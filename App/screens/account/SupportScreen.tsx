@@ -1,12 +1,15 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useEffect, useRef } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
 import { z } from 'zod';
 
 import { ticketRequestSchema } from '@domain/account/calls';
 import { MESSAGE_MAX } from '@domain/account/supportTicket';
 
 import { LeaveGuard } from '@/components/common/LeaveGuard';
+import { PushOffer } from '@/components/common/PushOffer';
 import { Button } from '@/components/ui/Button';
 import { FormField } from '@/components/ui/FormField';
 import { ErrorNotice } from '@/components/ui/Notice';
@@ -17,8 +20,6 @@ import { useTicketSending } from '@/hooks/account/useSupport';
 import type { ScreenProps } from '@/navigation/routes';
 import { useUserId } from '@/state/sessionStore';
 
-import { PushOffer } from './PushOffer';
-
 const { message, mobile } = ticketRequestSchema.shape;
 const resolver = zodResolver(
   z.object({ message, mobile: z.preprocess((typed: string) => typed.trim() || null, mobile) }),
@@ -28,12 +29,19 @@ export function SupportScreen({ navigation, route }: ScreenProps<'Support'>) {
   const { t } = useTranslation(['account', 'profile', 'common']);
   const isSignedIn = useUserId() !== null;
   const sending = useTicketSending();
-  const { control, handleSubmit, formState } = useForm({
+  const { control, handleSubmit, formState, setValue } = useForm({
     resolver,
     defaultValues: { message: route.params?.message ?? '', mobile: '' },
   });
   const typed = useWatch({ control, name: 'message' });
+  const scroller = useRef<ScrollView>(null);
   const send = handleSubmit((written) => sending.mutate(written));
+
+  // Its field is gone after sign-in, where a half-typed number would block the form unseen.
+  useEffect(() => setValue('mobile', ''), [isSignedIn, setValue]);
+  useEffect(() => {
+    if (sending.error) scroller.current?.scrollTo({ y: 0 });
+  }, [sending.error]);
 
   if (sending.isSuccess) {
     const reply = isSignedIn ? 'inApp' : sending.variables.mobile ? 'byPhone' : 'none';
@@ -55,6 +63,7 @@ export function SupportScreen({ navigation, route }: ScreenProps<'Support'>) {
     <Page
       title={t('profile:support')}
       subtitle={t('support.why')}
+      scrollRef={scroller}
       footer={
         <Button label={t('support.send')} busy={sending.isPending} onPress={send} testID="send" />
       }
@@ -67,6 +76,7 @@ export function SupportScreen({ navigation, route }: ScreenProps<'Support'>) {
         hint={t('support.messageHint')}
         counter={`${typed.length} / ${MESSAGE_MAX}`}
         multiline
+        style={{ minHeight: 150 }}
         testID="message"
       />
       {isSignedIn ? (

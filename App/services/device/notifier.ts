@@ -1,3 +1,4 @@
+import { openSettings } from 'expo-linking';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
@@ -46,6 +47,8 @@ export const notifier: Notifier = {
     await declare(channel);
     return (await Notifications.requestPermissionsAsync()).granted;
   },
+
+  openSettings,
 
   replaceSchedule(channel, schedule) {
     const replace = () => reschedule(channel, schedule);

@@ -31,6 +31,8 @@ export interface NotificationChannel {
 export interface Notifier {
   isAllowed(): Promise<boolean>;
   ask(channel: NotificationChannel): Promise<boolean>;
+  /** The phone's own page for this app, where a refusal can be taken back. */
+  openSettings(): Promise<void>;
   /** Cancels every pending notification, then schedules these. */
   replaceSchedule(channel: NotificationChannel, schedule: LocalNotification[]): Promise<void>;
   /** Null while notifications are not allowed. */

@@ -14,6 +14,12 @@ export const notifier: Notifier = {
     return notifier.isAllowed();
   },
 
+  // As if the user had allowed them in the phone's settings, and come back.
+  async openSettings() {
+    localStorage.setItem(PERMISSION, 'allowed');
+    document.dispatchEvent(new Event('visibilitychange', { bubbles: true }));
+  },
+
   replaceSchedule: async (_, schedule) => localStorage.setItem(SCHEDULE, JSON.stringify(schedule)),
 
   async pushToken() {

@@ -35,7 +35,8 @@ async function uidOf(server: Context, { as, language = 'en', sect = 'digambar' }
 async function storageFor(server: Context, launch: Launch): Promise<Record<string, string>> {
   const { language = 'en', sect = 'digambar', onboarded = true, textScale = 1 } = launch;
   const settings = { language, sect, onboarded, ...launch.stores?.settings };
-  const stores = Object.entries({ ...launch.stores, ...(onboarded && { settings }) }).map(
+  const isUntouched = !onboarded && !launch.language;
+  const stores = Object.entries({ ...launch.stores, ...(!isUntouched && { settings }) }).map(
     ([name, state]) => [`parvadeep/device/${name}`, JSON.stringify({ state, version: 1 })],
   );
   const uid = await uidOf(server, launch);

@@ -1,10 +1,14 @@
 import { usersByDeleting } from '@domain/account/queries';
 import { users, type User } from '@domain/account/user';
+import { mandirLayouts } from '@domain/mandir/layout';
 
 import type { Context } from '../../core/context';
 import { docRef, getRow, updateRow } from '../../core/documents';
 import { finishAll } from '../../core/jobs';
 import { findRows } from '../../core/queries';
+import { eraseAds } from '../ads/erase';
+import { anonymiseGiving } from '../giving/anonymise';
+import { erasePledges } from '../pledges/erase';
 import { releaseDevices } from './devices';
 import { eraseTickets } from './support';
 import { claimsOf } from './users';
@@ -12,7 +16,13 @@ import { claimsOf } from './users';
 const FINISHED_AT_ONCE = 20;
 
 /** Each can be run again, so a deletion that failed half-way simply starts over. */
-const eraseSteps: ((context: Context, userId: string) => Promise<void>)[] = [releaseDevices];
+const eraseSteps: ((context: Context, userId: string) => Promise<unknown>)[] = [
+  releaseDevices,
+  ({ db }, userId) => docRef(db, mandirLayouts, userId).delete(),
+  eraseAds,
+  erasePledges,
+  anonymiseGiving,
+];
 
 async function eraseProfile(context: Context, user: User) {
   const { db } = context;

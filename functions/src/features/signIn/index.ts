@@ -3,6 +3,7 @@ import { signInCalls } from '@domain/signIn/calls';
 import { serveCalls } from '../../core/calls';
 import type { Feature } from '../../core/feature';
 import { findOrCreateUser } from '../account/users';
+import { claimPledges } from '../pledges/deliveries';
 import { redeemCode, sendCode } from './codes';
 
 const calls = serveCalls(signInCalls, {
@@ -14,6 +15,7 @@ const calls = serveCalls(signInCalls, {
   async checkCode(context, { mobile, code, language, sect }) {
     await redeemCode(context, { mobile, code, purpose: 'signIn' });
     const user = await findOrCreateUser(context, mobile, { language, sect });
+    await claimPledges(context, user);
     return { token: await context.auth.createCustomToken(user.id) };
   },
 });

@@ -13,7 +13,7 @@ export function PushOffer() {
   const { t } = useTranslation(['account', 'common']);
   const isSignedIn = useUserId() !== null;
   const isAnswered = usePushState((state) => state.isOfferAnswered);
-  const { isAllowed, asking } = usePushPermission();
+  const { isAllowed, ask } = usePushPermission();
 
   if (!isSignedIn || isAnswered || isAllowed !== false) return null;
   return (
@@ -22,7 +22,7 @@ export function PushOffer() {
         compact
         kind="outline"
         label={t('notifications.allow')}
-        onPress={() => asking.mutate(undefined, { onSettled: dismiss })}
+        onPress={() => ask().then(dismiss)}
         testID="allow-pushes"
       />
       <Button compact kind="ghost" label={t('common:notNow')} onPress={dismiss} />
