@@ -32,7 +32,13 @@ const looseUntil = (expiresAt: number, picture: Picture): LoosePicture => ({
 /** The record comes first, so that no failure can leave a file of which nothing knows. */
 export async function storeLoose(context: Context, picture: Picture, bytes: Uint8Array) {
   await setRow(context.db, loosePictures, looseUntil(context.clock.now() + DAY, picture));
-  await context.media.upload({ bytes, contentType: 'image/jpeg' }, picture.storageKey);
+  try {
+    await context.media.upload({ bytes, contentType: 'image/jpeg' }, picture.storageKey);
+  } catch (error) {
+    // Only a refusal, such as "not set up", makes it certain that nothing was stored.
+    if (error instanceof Refusal) await looseRef(context, picture.storageKey).delete();
+    throw error;
+  }
 }
 
 /**
