@@ -1,17 +1,15 @@
-import { Image } from 'expo-image';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Picture } from '@domain/places/photo';
-import { publicFileUrl } from '@domain/storage/keys';
 
 import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
 import { Stack } from '@/components/ui/Stack';
-import { cloud } from '@/services/outside';
 import { corners, gaps } from '@/theme/metrics';
 
 import { PicturePicker, type PicturePickerProps } from './PicturePicker';
+import { StoredPicture } from './StoredPicture';
 
 interface PictureFieldProps extends Pick<PicturePickerProps, 'label' | 'target' | 'onBusyChange'> {
   value: Picture | null;
@@ -28,11 +26,7 @@ export function PictureField({ label, value, onChange, ...picker }: PictureField
       </AppText>
       {value && (
         <View testID="picture-preview">
-          <Image
-            source={publicFileUrl(cloud().functionsAddress, value.storageKey)}
-            accessibilityLabel={t('picture.chosen')}
-            style={styles.preview}
-          />
+          <StoredPicture picture={value} label={t('picture.chosen')} style={styles.preview} />
           <IconButton
             icon="trash-outline"
             color="bad"

@@ -1,0 +1,43 @@
+import { useState } from 'react';
+import { useController, type Control } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import type { PostDraft } from '@domain/admin/postDraft';
+import { HOUR, INDIA_ZONE } from '@domain/core/time';
+import { instantAt, wallClock } from '@domain/panchang/zone';
+
+import { Labelled } from './Labelled';
+import { MomentPicker } from './MomentPicker';
+
+const tomorrowAtNine = () =>
+  instantAt(wallClock(Date.now(), INDIA_ZONE).day + 1, 9 * 60, INDIA_ZONE);
+
+export function EventTimes({ control }: { control: Control<PostDraft> }) {
+  const { t } = useTranslation(['admin', 'places']);
+  const start = useController({ control, name: 'startsAt', rules: { deps: 'endsAt' } });
+  const end = useController({ control, name: 'endsAt' });
+  const [suggested] = useState(tomorrowAtNine);
+  return (
+    <>
+      <Labelled label={t('places:post.starts')} error={start.fieldState.error}>
+        <MomentPicker
+          label={t('places:post.starts')}
+          value={start.field.value}
+          suggested={suggested}
+          onChange={start.field.onChange}
+          testID="starts"
+        />
+      </Labelled>
+      <Labelled label={t('posts.ends')} error={end.fieldState.error}>
+        <MomentPicker
+          optional
+          label={t('posts.ends')}
+          value={end.field.value}
+          suggested={(start.field.value ?? suggested) + 2 * HOUR}
+          onChange={end.field.onChange}
+          testID="ends"
+        />
+      </Labelled>
+    </>
+  );
+}

@@ -1,0 +1,81 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { INDIA_ZONE } from '@domain/core/time';
+import { civilDay, dateParts } from '@domain/panchang/civilDay';
+import { instantAt, wallClock } from '@domain/panchang/zone';
+
+import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
+import { Inline } from '@/components/ui/Stack';
+import { useDates } from '@/hooks/useDates';
+import { device } from '@/services/outside';
+
+// The system's picker keeps the phone's time, and an event keeps India's wherever its admin is.
+
+function onPhoneClock(instant: number): Date {
+  const { day, minutes } = wallClock(instant, INDIA_ZONE);
+  const { year, month, date } = dateParts(day);
+  return new Date(year, month - 1, date, 0, minutes);
+}
+
+function onIndiaClock(picked: Date): number {
+  const day = civilDay(picked.getFullYear(), picked.getMonth() + 1, picked.getDate());
+  return instantAt(day, picked.getHours() * 60 + picked.getMinutes(), INDIA_ZONE);
+}
+
+interface MomentPickerProps {
+  label: string;
+  value: number | null;
+  /** Where the picker opens while there is no value. */
+  suggested: number;
+  optional?: boolean;
+  onChange: (value: number | null) => void;
+  testID: string;
+}
+
+export function MomentPicker(props: MomentPickerProps) {
+  const { label, value, suggested, optional, onChange, testID } = props;
+  const { t } = useTranslation(['admin', 'common']);
+  const dates = useDates();
+  const [picking, setPicking] = useState<'date' | 'time'>();
+  const { DatePicker } = device();
+
+  const part = (mode: 'date' | 'time', text: string) => (
+    <Button
+      compact
+      kind="outline"
+      icon={mode === 'date' ? 'calendar-outline' : undefined}
+      label={text}
+      aria-label={`${label}: ${text}`}
+      onPress={() => setPicking(mode)}
+      style={{ flexGrow: 1 }}
+      testID={`${testID}-${mode}`}
+    />
+  );
+
+  return (
+    <>
+      <Inline wrap gap="xs">
+        {part('date', value === null ? t('posts.chooseDate') : dates.date(value))}
+        {value !== null && part('time', dates.time(value))}
+        {value !== null && optional && (
+          <IconButton
+            icon="close"
+            label={`${label}: ${t('common:remove')}`}
+            onPress={() => onChange(null)}
+          />
+        )}
+      </Inline>
+      {picking && (
+        <DatePicker
+          label={label}
+          mode={picking}
+          value={onPhoneClock(value ?? suggested)}
+          onPick={(picked) => onChange(onIndiaClock(picked))}
+          onClose={() => setPicking(undefined)}
+        />
+      )}
+    </>
+  );
+}
