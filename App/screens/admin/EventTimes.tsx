@@ -13,15 +13,15 @@ const tomorrowAtNine = () =>
   instantAt(wallClock(Date.now(), INDIA_ZONE).day + 1, 9 * 60, INDIA_ZONE);
 
 export function EventTimes({ control }: { control: Control<PostDraft> }) {
-  const { t } = useTranslation(['admin', 'places']);
+  const { t } = useTranslation('admin');
   const start = useController({ control, name: 'startsAt', rules: { deps: 'endsAt' } });
   const end = useController({ control, name: 'endsAt' });
   const [suggested] = useState(tomorrowAtNine);
   return (
     <>
-      <Labelled label={t('places:post.starts')} error={start.fieldState.error}>
+      <Labelled label={t('posts.starts')} error={start.fieldState.error}>
         <MomentPicker
-          label={t('places:post.starts')}
+          label={t('posts.starts')}
           value={start.field.value}
           suggested={suggested}
           onChange={start.field.onChange}
