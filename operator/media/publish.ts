@@ -40,7 +40,7 @@ export async function publishMedia(
   if (!title) throw new OperatorError('A recording needs a title.');
 
   const bytes = await readRecording(file);
-  const tags = await parseBuffer(bytes, format.contentType, { duration: true }).catch(() => null);
+  const tags = await parseBuffer(bytes, { path: file }, { duration: true }).catch(() => null);
   const duration = tags?.format.duration;
   if (!duration) throw new OperatorError(`${file} is damaged, or is not really ${extension}.`);
 
