@@ -64,7 +64,10 @@ module.exports = {
       'server-holds-no-app-code',
       "Web pages and PDFs share only the app's colours, lamp and words.",
       { path: '^(functions|operator)/' },
-      { path: [APP, FIREBASE], pathNot: '^App/(theme/(colors|lamp)\\.ts|i18n/.+\\.json)$' },
+      {
+        path: [APP, FIREBASE],
+        pathNot: '^App/(theme/(colors|lamp)\\.ts|i18n/languageNames\\.ts|i18n/\\w\\w/.+)$',
+      },
     ),
     forbid(
       'only-services-reach-outside',

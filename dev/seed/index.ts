@@ -7,11 +7,13 @@ import { seedJinvani } from './jinvani';
 import { seedMedia } from './media';
 import { seedPlaces } from './places';
 import { seedPledges } from './pledges';
+import { seedRegistrations } from './registrations';
 
 /** Each step may rely on those before it. */
 const steps = [
   seedAccounts,
   seedPlaces,
+  seedRegistrations,
   seedGiving,
   seedPledges,
   seedCalendar,

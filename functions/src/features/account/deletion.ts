@@ -6,6 +6,7 @@ import type { Context } from '../../core/context';
 import { docRef, getRow, updateRow } from '../../core/documents';
 import { finishAll } from '../../core/jobs';
 import { findRows } from '../../core/queries';
+import { eraseAdminLinks } from '../admin/erase';
 import { eraseAds } from '../ads/erase';
 import { anonymiseGiving } from '../giving/anonymise';
 import { erasePledges } from '../pledges/erase';
@@ -20,6 +21,7 @@ const eraseSteps: ((context: Context, userId: string) => Promise<unknown>)[] = [
   releaseDevices,
   ({ db }, userId) => docRef(db, mandirLayouts, userId).delete(),
   eraseAds,
+  eraseAdminLinks,
   erasePledges,
   anonymiseGiving,
 ];
