@@ -1,11 +1,11 @@
 import { z } from 'zod';
 import { defineCollection, idSchema } from '../core/collections';
 import {
+  meaningSchema,
   type SacredText,
   type Section,
   textDetailsSchema,
   textLabelSchema,
-  verseSchema,
 } from './text';
 
 const editionShape = {
@@ -30,7 +30,9 @@ export const storedSectionSchema = z.object({
   title: z.string().nullable(),
   /** A long section is cut into several documents; all but the first continue it. */
   continues: z.boolean(),
-  verses: z.array(verseSchema),
+  verses: z.array(z.string()),
+  /** By the verse's index in this document. */
+  meanings: z.record(z.string(), meaningSchema),
 });
 export type StoredSection = z.infer<typeof storedSectionSchema>;
 export const textSections = defineCollection('textSections', storedSectionSchema);
@@ -50,6 +52,7 @@ export const catalogueHeads = defineCollection(
 export const cataloguePageSchema = z.object({
   id: idSchema,
   version: z.string(),
+  bytes: z.int(),
   // An entry that this release cannot read must not hide the rest of its page.
   entries: z
     .array(catalogueEntrySchema.nullable().catch(null))
@@ -58,12 +61,19 @@ export const cataloguePageSchema = z.object({
 export type CataloguePage = z.infer<typeof cataloguePageSchema>;
 export const cataloguePages = defineCollection('catalogues', cataloguePageSchema);
 
-export function joinSections(head: TextHead, stored: StoredSection[]): SacredText {
+/** A text as Firestore and the phone store it. */
+export interface Edition {
+  head: TextHead;
+  sections: StoredSection[];
+}
+
+export function textOf(edition: Edition): SacredText {
   const sections: Section[] = [];
-  for (const { title, continues, verses } of stored) {
+  for (const { title, continues, meanings, ...stored } of edition.sections) {
+    const verses = stored.verses.map((text, index) => ({ text, meaning: meanings[index] ?? null }));
     const open = continues ? sections[sections.length - 1] : undefined;
     if (open) open.verses.push(...verses);
-    else sections.push({ title, verses: [...verses] });
+    else sections.push({ title, verses });
   }
-  return { ...textDetailsSchema.parse(head), sections };
+  return { ...textDetailsSchema.parse(edition.head), sections };
 }

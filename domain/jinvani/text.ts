@@ -16,9 +16,11 @@ export type TextLanguage = (typeof textLanguages)[number];
 export const meaningSchema = z.partialRecord(languageSchema, z.string());
 export type Meaning = z.infer<typeof meaningSchema>;
 
-/** The lines of a verse are joined by `\n`, and hold no verse number. */
-export const verseSchema = z.object({ text: z.string(), meaning: meaningSchema.nullable() });
-export type Verse = z.infer<typeof verseSchema>;
+export interface Verse {
+  /** Its lines are joined by `\n`, and hold no verse number. */
+  text: string;
+  meaning: Meaning | null;
+}
 
 export interface Section {
   title: string | null;
@@ -71,3 +73,6 @@ export function meaningIn(meaning: Meaning | null, language: Language): string |
   const nearest = language === 'mr' ? meaning.hi : undefined;
   return meaning[language] ?? nearest ?? meaning.en ?? Object.values(meaning)[0] ?? null;
 }
+
+export const hasMeanings = (text: Pick<SacredText, 'sections'>): boolean =>
+  text.sections.some((section) => section.verses.some((verse) => verse.meaning));

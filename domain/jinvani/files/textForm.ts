@@ -12,7 +12,7 @@ import {
   versesOf,
 } from '../text';
 
-export const MAX_VERSES = 20_000;
+const MAX_VERSES = 20_000;
 const MAX_SECTIONS = 500;
 const MAX_VERSE_LETTERS = 4000;
 
@@ -103,7 +103,8 @@ function idFrom(titleLatin: string, sect: SacredText['sect']): string {
   if (!/[a-z]/.test(parts.join(''))) {
     throw new BadTextFile('it needs a Latin title (titleLatin) in Latin letters');
   }
-  return (sect === 'all' ? parts : [...parts, sect]).join('-');
+  const slug = parts.join('-').slice(0, 120);
+  return sect === 'all' ? slug : `${slug}-${sect}`;
 }
 
 /** Counts from 1, as the person who mends the file does: "sections 2, verses 14: is empty". */

@@ -1,11 +1,7 @@
+import { verseAt } from '../numbering';
+import type { Excerpt } from '../recital';
+import type { SacredText, Verse } from '../text';
 import { consonantsOf, lineSound } from './sounds';
-
-export interface VerseHit {
-  textId: string;
-  position: number;
-  /** The line of the verse in which the match begins. */
-  line: string;
-}
 
 /** The second form is tried when the first finds nothing. Shorter queries would match anywhere. */
 const forms = [
@@ -17,9 +13,8 @@ type Form = (typeof forms)[number];
 /** Neighbouring verses of one text, folded into one string that a single `indexOf` scans. */
 interface Run {
   form: Form;
-  textId: string;
+  text: SacredText;
   firstPosition: number;
-  verses: readonly string[];
   folded: string;
   ends: number[];
 }
@@ -27,17 +22,23 @@ interface Run {
 function lineAt(verse: string, offset: number, form: Form): string {
   let end = 0;
   const lines = verse.split('\n');
-  return lines.find((line) => (end += form.fold(lineSound(line)).length) > offset + 1) ?? verse;
+  return lines.find((line) => (end += form.fold(lineSound(line)).length) > offset + 2) ?? verse;
 }
 
-function findInRun(run: Run, needle: string, limit: number): VerseHit[] {
-  const hits: VerseHit[] = [];
-  let at = run.folded.indexOf(needle);
+function findInRun(
+  { form, text, firstPosition, folded, ends }: Run,
+  needle: string,
+  limit: number,
+) {
+  const hits: Excerpt[] = [];
+  let at = folded.indexOf(needle);
   while (at >= 0 && hits.length < limit) {
-    const index = run.ends.findIndex((end) => end > at);
-    const line = lineAt(run.verses[index] ?? '', at - (run.ends[index - 1] ?? 0), run.form);
-    hits.push({ textId: run.textId, position: run.firstPosition + index, line });
-    at = run.folded.indexOf(needle, run.ends[index]);
+    const index = ends.findIndex((end) => end > at);
+    const verse = verseAt(text, firstPosition + index);
+    if (!verse) break;
+    const line = lineAt(verse.text, at - (ends[index - 1] ?? 0), form);
+    hits.push({ textId: text.id, position: verse.position, label: verse.label, line });
+    at = folded.indexOf(needle, ends[index]);
   }
   return hits;
 }
@@ -46,19 +47,20 @@ function findInRun(run: Run, needle: string, limit: number): VerseHit[] {
 export class VerseIndex {
   private readonly runs: Run[] = [];
 
-  add(textId: string, firstPosition: number, verses: readonly string[]): void {
-    const sounds = verses.map(lineSound);
+  /** Takes a text a few verses at a time, so that indexing a long one can pause. */
+  add(text: SacredText, firstPosition: number, verses: readonly Verse[]): void {
+    const sounds = verses.map((verse) => lineSound(verse.text));
     for (const form of forms) {
       const folded = sounds.map(form.fold);
       let end = 0;
       const ends = folded.map((verse) => (end += verse.length + 1));
-      this.runs.push({ form, textId, firstPosition, verses, folded: folded.join('\n'), ends });
+      this.runs.push({ form, text, firstPosition, folded: folded.join('\n'), ends });
     }
   }
 
-  find(query: string, limit: number): VerseHit[] {
+  find(query: string, limit: number): Excerpt[] {
     const sound = lineSound(query);
-    const hits: VerseHit[] = [];
+    const hits: Excerpt[] = [];
     for (const form of forms) {
       const needle = form.fold(sound);
       if (hits.length > 0 || needle.length < form.shortest) break;
