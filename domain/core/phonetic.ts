@@ -12,6 +12,9 @@ for (const [sound, letters] of Object.entries(soundOfLetters)) {
   for (const letter of letters) soundAtPlace[letter.charCodeAt(0) & 0x7f] = sound;
 }
 
+// Tamil writes a voiced consonant as the voiceless one with a raised 3 or 4.
+const voiced: Record<string, string> = { k: 'g', t: 'd', p: 'b' };
+
 const NUKTA = 0x3c;
 const isConsonant = (place: number): boolean => place >= 0x15 && place <= 0x39;
 const isVowelSignOrVirama = (place: number): boolean => place >= 0x3e && place <= 0x4d;
@@ -32,6 +35,7 @@ function inPlainLatin(text: string): string {
     .replace(/[Mṁṃ](?=[a-z])/g, 'n')
     .replace(/M/g, 'm')
     .replace(/ṛ/g, 'ri')
+    .replace(/[ktp](?=[aeiou]*[³⁴])/g, (letter) => voiced[letter] ?? letter)
     .normalize('NFD')
     .replace(/[\u0300-\u036f\u200b-\u200d²³⁴'’]/g, '');
 }

@@ -10,13 +10,14 @@ import { corners, gaps } from '@/theme/metrics';
 interface SplitCardProps {
   children: ReactNode;
   onPress: () => void;
+  ornament?: ReactNode;
   /** Controls of its own, beside the part that opens or, in large text, under it. */
   aside?: ReactNode;
   error?: unknown;
   testID: string;
 }
 
-export function SplitCard({ children, onPress, aside, error, testID }: SplitCardProps) {
+export function SplitCard({ children, onPress, ornament, aside, error, testID }: SplitCardProps) {
   const isLargeText = useLargeText();
   return (
     <Card gap="none" style={styles.card}>
@@ -26,7 +27,8 @@ export function SplitCard({ children, onPress, aside, error, testID }: SplitCard
           style={[styles.main, !isLargeText && styles.fill]}
           testID={testID}
         >
-          {children}
+          {!isLargeText && ornament}
+          <View style={styles.words}>{children}</View>
         </Tappable>
         {aside ? <View style={styles.aside}>{aside}</View> : null}
       </View>
@@ -39,10 +41,7 @@ const styles = StyleSheet.create({
   card: { padding: gaps.xs, borderRadius: corners.field },
   beside: { flexDirection: 'row' },
   fill: { flex: 1 },
-  main: {
-    paddingHorizontal: gaps.lg - gaps.xs,
-    paddingVertical: gaps.xs,
-    justifyContent: 'center',
-  },
+  main: { flexDirection: 'row', alignItems: 'center', gap: gaps.xs, padding: gaps.xs },
+  words: { flex: 1, paddingHorizontal: gaps.xs },
   aside: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end' },
 });

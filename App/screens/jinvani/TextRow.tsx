@@ -13,6 +13,7 @@ import { useTextKeeping } from '@/hooks/jinvani/useTextKeeping';
 import { TOUCH_TARGET } from '@/theme/metrics';
 import { useColors } from '@/theme/useColors';
 
+import { Initial } from './Initial';
 import { SplitCard } from './SplitCard';
 import { dotted, useTextWords } from './useTextWords';
 
@@ -40,6 +41,7 @@ export const TextRow = memo(function TextRow(props: { entry: LibraryEntry; remov
   return (
     <SplitCard
       onPress={() => navigation.navigate('Reader', { textId: entry.id })}
+      ornament={<Initial text={entry} />}
       aside={(isOnline || removable) && control}
       error={error}
       testID={`text-${entry.id}`}

@@ -3,6 +3,8 @@ import type { SacredText } from '../text';
 import { readChoice, readHeaderLine } from './headerLines';
 import { BadTextFile, textFromForm } from './textForm';
 
+const PREAMBLE_LINES = 4;
+
 interface Line {
   number: number;
   text: string;
@@ -39,21 +41,26 @@ function readHeader(lines: Line[]): { fields: Record<string, unknown>; body: Lin
       if (header.field in fields) throw problemAt(line, `"${header.field}" is given twice`);
       fields[header.field] = header.value;
     } else if (Object.keys(fields).length === 0) {
-      throw problemAt(line, 'the file must begin with header lines, such as "Title: …"');
+      // A typist often puts an invocation or a heading first.
+      if (index < PREAMBLE_LINES) continue;
+      break;
     } else if (lines[index - 1]?.text && /^[a-z ]+:/i.test(line.text)) {
       throw problemAt(line, `"${line.text.split(':')[0]}" is not a known header`);
     } else {
       return { fields, body: lines.slice(index) };
     }
   }
-  throw new BadTextFile('it holds no verse');
+  const hasHeader = Object.keys(fields).length > 0;
+  throw new BadTextFile(
+    hasHeader ? 'it holds no verse' : 'it must begin with header lines, such as "Title: …"',
+  );
 }
 
 function addLine(verse: TypedVerse, line: Line): void {
   const atEnd = numberAtEnd.exec(line.text);
   const typed = atEnd?.slice(2).find(Boolean) ?? numberAtStart.exec(line.text)?.[1];
   if (typed) verse.typedNumber = { value: Number(toLatinDigits(typed)), line };
-  verse.closed = atEnd !== null;
+  verse.closed = atEnd !== null && (atEnd.index > 0 || verse.lines.length > 0);
   verse.lines.push(
     line.text.replace(numberAtEnd, atEnd?.[1] ? '॥' : '').replace(numberAtStart, ''),
   );

@@ -27,8 +27,16 @@ const tidy = (typed: string): string =>
     .filter(Boolean)
     .join('\n');
 
+// What is left of Indic letters in a file that was saved as ANSI, or read as ANSI and saved again.
+const lostLetters = /\?{4}|\ufffd|à[¤ª®²]/;
+
 const words = (most: number) =>
-  z.string().overwrite(tidy).min(1, 'is empty').max(most, `is longer than ${most} letters`);
+  z
+    .string()
+    .overwrite(tidy)
+    .min(1, 'is empty')
+    .max(most, `is longer than ${most} letters`)
+    .refine((text) => !lostLetters.test(text), 'has lost its letters; save the original as UTF-8');
 const name = words(120);
 const passage = words(MAX_VERSE_LETTERS);
 

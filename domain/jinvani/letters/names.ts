@@ -7,3 +7,9 @@ export const titleIn = (text: TextLabel, script: Script): string =>
 
 export const authorIn = (text: TextLabel, script: Script): string | null =>
   script === 'latin' || !text.authorNative ? text.author : convertScript(text.authorNative, script);
+
+const firstSyllable = /^(?:.[्્್])*.\p{M}*/u;
+
+/** For a reader of Latin letters it stays in the text's own script. */
+export const initialIn = (text: TextLabel, script: Script): string =>
+  firstSyllable.exec(script === 'latin' ? text.title : titleIn(text, script))?.[0] ?? '';

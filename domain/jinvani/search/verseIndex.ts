@@ -19,10 +19,11 @@ interface Run {
   ends: number[];
 }
 
+/** The line in which a match begins. Its first sound may be shared with the line before. */
 function lineAt(verse: string, offset: number, form: Form): string {
-  let end = 0;
-  const lines = verse.split('\n');
-  return lines.find((line) => (end += form.fold(lineSound(line)).length) > offset + 2) ?? verse;
+  let soFar = '';
+  const reaches = (line: string) => form.fold(lineSound((soFar += ` ${line}`))).length > offset + 1;
+  return verse.split('\n').find(reaches) ?? verse;
 }
 
 function findInRun(

@@ -1,19 +1,18 @@
 import { useIsFocused } from '@react-navigation/native';
 import { use, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { excerptOf, type Recital, type RecitalRow } from '@domain/jinvani/recital';
 
-import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { PageFrame } from '@/components/ui/PageFrame';
 import { useReaderSettings } from '@/state/readerStore';
-import { gaps } from '@/theme/metrics';
 import { SchemeContext } from '@/theme/useColors';
 
 import { useTextWords } from '../useTextWords';
 import { ContentsSheet } from './ContentsSheet';
+import { FromStartOffer } from './FromStartOffer';
 import { OptionsSheet } from './OptionsSheet';
 import { ReaderBar } from './ReaderBar';
 import { usePlace } from './usePlace';
@@ -69,7 +68,7 @@ export function Reader(props: { recital: Recital; textId: string; verse: number 
       actions={actions}
       testID="reader"
     >
-      <View style={styles.page}>
+      <View style={{ flex: 1 }}>
         <VerseList
           // Whatever would shift the verses starts the list again at the one being read.
           key={`${typesetting.key}/${jumps}/${recital.rowCount}`}
@@ -81,16 +80,7 @@ export function Reader(props: { recital: Recital; textId: string; verse: number 
           onScrolledToEnd={stopScrolling}
           onPressVerse={setSheet}
         />
-        {hasJustResumed && (
-          <Button
-            compact
-            icon="arrow-up"
-            label={t('reader.fromStart')}
-            onPress={() => goTo(1)}
-            style={styles.fromStart}
-            testID="from-start"
-          />
-        )}
+        {hasJustResumed && <FromStartOffer onPress={() => goTo(1)} />}
       </View>
       <ReaderBar
         row={row}
@@ -104,8 +94,3 @@ export function Reader(props: { recital: Recital; textId: string; verse: number 
     </PageFrame>
   );
 }
-
-const styles = StyleSheet.create({
-  page: { flex: 1 },
-  fromStart: { position: 'absolute', bottom: gaps.sm, alignSelf: 'center' },
-});

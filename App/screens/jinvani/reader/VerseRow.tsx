@@ -13,6 +13,7 @@ import { useColors } from '@/theme/useColors';
 
 import { Flourish } from './Flourish';
 import type { Typesetting } from './useTypesetting';
+import { VerseLines } from './VerseLines';
 
 const MEANING_SCALE = 0.75;
 const SMALLEST_MEANING = 14;
@@ -58,9 +59,7 @@ export function VerseRow({ row, typesetting, onPress }: VerseRowProps) {
             {verse.label}
           </AppText>
         </Flourish>
-        <AppText variant="reading" align="center" size={size} maxScale={maxScale} testID="lines">
-          {convertScript(verse.text, script)}
-        </AppText>
+        <VerseLines text={verse.text} typesetting={typesetting} />
         {meaning ? (
           <View
             style={[styles.meaning, { backgroundColor: colors.inset, borderColor: colors.line }]}
