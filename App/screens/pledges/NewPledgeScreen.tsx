@@ -1,0 +1,97 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { AmountField } from '@/components/common/AmountField';
+import { LeaveGuard } from '@/components/common/LeaveGuard';
+import { Button } from '@/components/ui/Button';
+import { FormField } from '@/components/ui/FormField';
+import { Notice } from '@/components/ui/Notice';
+import { Page } from '@/components/ui/Page';
+import { useIdempotencyKey, usePledgeAction } from '@/hooks/pledges/usePledgeAction';
+import { useErrorText } from '@/hooks/useErrorText';
+import { useProfile } from '@/hooks/useProfile';
+import type { ScreenProps } from '@/navigation/routes';
+import { flash } from '@/state/flashStore';
+import { useUserId } from '@/state/sessionStore';
+
+import { CategoryField } from './parts/CategoryField';
+import { FooterNote } from './parts/FooterNote';
+import { blankPledge, pledgeFormSchema } from './parts/pledgeForm';
+import { PledgeFormGate, type OpenTrust } from './parts/PledgeFormGate';
+
+const resolver = zodResolver(pledgeFormSchema);
+
+function NewPledgeForm({ place, categories }: OpenTrust) {
+  const { t } = useTranslation('pledges');
+  const navigation = useNavigation();
+  const errorText = useErrorText();
+  const isSignedIn = useUserId() !== null;
+  const savedName = useProfile().data?.displayName;
+  const promise = usePledgeAction('promise');
+  const { idempotencyKey, onSettled } = useIdempotencyKey();
+  const { control, handleSubmit, getValues, resetField, formState } = useForm({
+    resolver,
+    defaultValues: blankPledge(categories),
+  });
+  const save = handleSubmit((pledge) =>
+    promise.mutate({ ...pledge, placeId: place.id, idempotencyKey }, { onSettled }),
+  );
+  const failure = formState.errors.categoryId?.message ?? promise.error;
+
+  useEffect(() => {
+    if (savedName && !getValues('devoteeName'))
+      resetField('devoteeName', { defaultValue: savedName });
+  }, [savedName, getValues, resetField]);
+
+  // After the render in which the guard has let go.
+  const pledgeId = promise.data?.pledge.id;
+  useEffect(() => {
+    if (!pledgeId) return;
+    flash(t('new.done'));
+    navigation.dispatch(StackActions.replace('Pledge', { pledgeId }));
+  }, [pledgeId, navigation, t]);
+
+  return (
+    <Page
+      title={t('new.title')}
+      subtitle={place.name}
+      footer={
+        <>
+          <FooterNote text={failure && errorText(failure)} />
+          <Button
+            label={t(isSignedIn ? 'new.save' : 'new.signIn')}
+            busy={promise.isPending}
+            onPress={isSignedIn ? save : () => navigation.navigate('SignIn')}
+            testID="save"
+          />
+        </>
+      }
+    >
+      <CategoryField control={control} name="categoryId" categories={categories} />
+      <AmountField control={control} name="amountPaise" />
+      <FormField
+        control={control}
+        name="devoteeName"
+        label={t('new.name')}
+        hint={t('new.nameHint')}
+        autoComplete="name"
+        autoCapitalize="words"
+        testID="name"
+      />
+      <Notice text={t('new.note')} />
+      <LeaveGuard hasUnsavedWork={formState.isDirty && !pledgeId} />
+    </Page>
+  );
+}
+
+export function NewPledgeScreen({ route }: ScreenProps<'NewPledge'>) {
+  const { t } = useTranslation('pledges');
+  return (
+    <PledgeFormGate placeId={route.params.placeId} title={t('new.title')}>
+      {(trust) => <NewPledgeForm {...trust} />}
+    </PledgeFormGate>
+  );
+}

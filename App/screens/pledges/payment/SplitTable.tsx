@@ -1,0 +1,149 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { MessageKey } from '@domain/core/refusal';
+import { formatRupees } from '@domain/money/amount';
+import { outstandingOf, type Pledge } from '@domain/pledges/pledge';
+
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Field } from '@/components/ui/Field';
+import { Notice } from '@/components/ui/Notice';
+import { RowGroup } from '@/components/ui/Row';
+import { Section } from '@/components/ui/Section';
+import { Stack } from '@/components/ui/Stack';
+import { Tappable } from '@/components/ui/Tappable';
+import { useDates } from '@/hooks/useDates';
+import { useErrorText } from '@/hooks/useErrorText';
+import { useTextScale } from '@/hooks/useTextScale';
+import { gaps } from '@/theme/metrics';
+
+import { Tick } from '../parts/Tick';
+import type { PaymentForm } from './usePaymentForm';
+
+interface ShareRowProps extends Pick<PaymentForm, 'toggle' | 'editShare'> {
+  pledge: Pledge;
+  isTicked: boolean;
+  text: string;
+  fault: MessageKey | null;
+}
+
+/** Remembered, so that a keystroke draws only the rows whose share it changed. */
+const ShareRow = memo(function ShareRow({
+  pledge,
+  isTicked,
+  text,
+  fault,
+  toggle,
+  editShare,
+}: ShareRowProps) {
+  const { t } = useTranslation('pledges');
+  const errorText = useErrorText();
+  const { date } = useDates();
+  const isSideBySide = useTextScale() < 1.15;
+  return (
+    <View style={[styles.row, isSideBySide && styles.sideBySide]}>
+      <Tappable
+        role="checkbox"
+        aria-checked={isTicked}
+        onPress={() => toggle(pledge.id)}
+        style={[styles.tick, isSideBySide && styles.fill]}
+        testID={`tick-${pledge.id}`}
+      >
+        <Tick isOn={isTicked} />
+        <Stack gap="none" fill>
+          <AppText variant="strong">{pledge.categoryName}</AppText>
+          <AppText variant="caption" color="inkSoft">
+            {date(pledge.createdAt)}
+          </AppText>
+          <AppText variant="label" color="brand">
+            {t('payment.due', { amount: formatRupees(outstandingOf(pledge)) })}
+          </AppText>
+        </Stack>
+      </Tappable>
+      {isTicked && (
+        <View style={isSideBySide && styles.share}>
+          <Field
+            label={t('payment.share')}
+            aria-label={`${t('payment.share')}: ${pledge.categoryName}`}
+            inputMode="numeric"
+            placeholder="0"
+            selectTextOnFocus
+            value={text}
+            onChangeText={(typed) => editShare(pledge.id, typed)}
+            error={fault ? errorText(fault) : undefined}
+            testID={`share-${pledge.id}`}
+          />
+        </View>
+      )}
+    </View>
+  );
+});
+
+export function SplitTable({ pledges, payment }: { pledges: Pledge[]; payment: PaymentForm }) {
+  const { t } = useTranslation('pledges');
+  const { draft, hasOwnShares } = payment;
+  const sums = { sum: formatRupees(draft.sharedPaise), amount: formatRupees(draft.amountPaise) };
+  return (
+    <Section title={t('payment.split')}>
+      <RowGroup>
+        {pledges.map((pledge) => (
+          <ShareRow
+            key={pledge.id}
+            pledge={pledge}
+            isTicked={payment.tickedIds.includes(pledge.id)}
+            text={draft.shareTexts[pledge.id] ?? ''}
+            fault={draft.shareFaults.get(pledge.id) ?? null}
+            toggle={payment.toggle}
+            editShare={payment.editShare}
+          />
+        ))}
+      </RowGroup>
+      {draft.fault === 'pledges:error.sharesDoNotAddUp' && (
+        <Notice tone="caution" text={t('payment.mismatch', sums)} testID="mismatch">
+          {draft.sharedPaise > 0 && (
+            <Button
+              kind="outline"
+              compact
+              label={t('payment.takeSum', sums)}
+              onPress={payment.takeSumOfShares}
+              testID="take-sum"
+            />
+          )}
+        </Notice>
+      )}
+      {hasOwnShares && (
+        <Button
+          kind="ghost"
+          compact
+          icon="refresh"
+          label={t('payment.refill')}
+          onPress={payment.fillOldestFirst}
+          testID="oldest-first"
+        />
+      )}
+      {!hasOwnShares && pledges.length > 1 && (
+        <AppText variant="caption" color="inkSoft">
+          {t('payment.oldestFirst')}
+        </AppText>
+      )}
+      {!draft.fault && (
+        <Notice
+          tone="good"
+          icon="receipt-outline"
+          text={t('payment.receipts', { count: draft.receiptCount })}
+          testID="receipt-count"
+        />
+      )}
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { gap: gaps.xs, paddingVertical: gaps.sm },
+  sideBySide: { flexDirection: 'row', alignItems: 'center' },
+  tick: { flexDirection: 'row', alignItems: 'center', gap: gaps.sm },
+  fill: { flex: 1 },
+  share: { width: 110 },
+});

@@ -1,0 +1,107 @@
+import { lightFormat } from 'date-fns/lightFormat';
+import { parseISO } from 'date-fns/parseISO';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { NAME_MAX } from '@domain/account/user';
+import { startOfIndiaDay, type Period } from '@domain/pledges/period';
+
+import { Button } from '@/components/ui/Button';
+import { Field } from '@/components/ui/Field';
+import { Inline, Stack } from '@/components/ui/Stack';
+import { useCategories } from '@/hooks/places/usePlace';
+import { useDates } from '@/hooks/useDates';
+import { device } from '@/services/outside';
+
+import { FilterMenu } from './FilterMenu';
+import type { BookFiltering, PeriodChoice } from './useBookFilter';
+
+const periodChoices: PeriodChoice[] = [
+  'today',
+  'thisMonth',
+  'thisYear',
+  'lastYear',
+  'always',
+  'chosen',
+];
+
+function DayButton({ end, filtering }: { end: keyof Period; filtering: BookFiltering }) {
+  const { t } = useTranslation('pledges');
+  const { DatePicker } = device();
+  const [isPicking, setIsPicking] = useState(false);
+  const day = filtering.chosenPeriod[end];
+  const label = t(`period.${end}`, { date: useDates().date(startOfIndiaDay(day)) });
+  return (
+    <>
+      <Button
+        kind="outline"
+        compact
+        icon="calendar-outline"
+        label={label}
+        onPress={() => setIsPicking(true)}
+        testID={end}
+      />
+      {isPicking && (
+        <DatePicker
+          label={t('period.chosen')}
+          mode="date"
+          value={parseISO(day)}
+          onPick={(picked) => filtering.chooseDay(end, lightFormat(picked, 'yyyy-MM-dd'))}
+          onClose={() => setIsPicking(false)}
+        />
+      )}
+    </>
+  );
+}
+
+export function BookFilters({
+  filtering,
+  children,
+}: {
+  filtering: BookFiltering;
+  children?: ReactNode;
+}) {
+  const { t } = useTranslation('pledges');
+  const { placeId, categoryId } = filtering.filter;
+  const categories = useCategories(placeId).data ?? [];
+  return (
+    <Stack>
+      <Inline wrap gap="xs">
+        {children}
+        <FilterMenu
+          label={t('period.title')}
+          choices={periodChoices.map((value) => ({ value, label: t(`period.${value}`) }))}
+          value={filtering.periodChoice}
+          onChange={filtering.choosePeriod}
+          testID="period"
+        />
+        {filtering.periodChoice === 'chosen' && (
+          <>
+            <DayButton end="firstDay" filtering={filtering} />
+            <DayButton end="lastDay" filtering={filtering} />
+          </>
+        )}
+        <FilterMenu
+          label={t('category')}
+          choices={[
+            { value: null, label: t('book.allCategories') },
+            ...categories.map(({ id, name }) => ({ value: id, label: name })),
+          ]}
+          value={categoryId}
+          onChange={filtering.setCategoryId}
+          testID="category"
+        />
+      </Inline>
+      <Field
+        label={t('book.search')}
+        icon="search"
+        value={filtering.typedName}
+        onChangeText={filtering.setTypedName}
+        maxLength={NAME_MAX}
+        autoCorrect={false}
+        enterKeyHint="search"
+        testID="search-name"
+      />
+    </Stack>
+  );
+}

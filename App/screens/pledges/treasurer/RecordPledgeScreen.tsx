@@ -1,0 +1,139 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useEffect, useState } from 'react';
+import { FormProvider, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { formatRupees } from '@domain/money/amount';
+import { sumPaise } from '@domain/money/tally';
+import type { TrustPledge } from '@domain/pledges/books';
+import { contactSchema } from '@domain/pledges/fields';
+
+import { AdminsOnly } from '@/components/common/AdminsOnly';
+import { AmountField } from '@/components/common/AmountField';
+import { LeaveGuard } from '@/components/common/LeaveGuard';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Page } from '@/components/ui/Page';
+import { Section } from '@/components/ui/Section';
+import { useIdempotencyKey, usePledgeAction } from '@/hooks/pledges/usePledgeAction';
+import { useErrorText } from '@/hooks/useErrorText';
+import type { ScreenProps } from '@/navigation/routes';
+import { isUnreachable } from '@/services/failures';
+
+import { CategoryField } from '../parts/CategoryField';
+import { FooterNote } from '../parts/FooterNote';
+import { blankPledge, pledgeFormSchema } from '../parts/pledgeForm';
+import { PledgeFormGate, type OpenTrust } from '../parts/PledgeFormGate';
+import { PledgeEntry } from './BookEntries';
+import { DevoteeFields, movesOn } from './DevoteeFields';
+import { PledgeSheet } from './PledgeSheet';
+
+const LATEST_SHOWN = 5;
+const resolver = zodResolver(pledgeFormSchema.extend({ contact: contactSchema }));
+
+function RecordPledgeForm({ place, categories, isOwner }: OpenTrust & { isOwner: boolean }) {
+  const { t } = useTranslation('pledges');
+  const errorText = useErrorText();
+  const record = usePledgeAction('record');
+  const { idempotencyKey, onSettled } = useIdempotencyKey();
+  const [recorded, setRecorded] = useState<TrustPledge[]>([]);
+  const [opened, setOpened] = useState<TrustPledge>();
+  const blank = { ...blankPledge(categories), contact: '' };
+  const form = useForm({ resolver, defaultValues: blank });
+  const { control, setFocus } = form;
+  const { dirtyFields, errors } = form.formState;
+
+  function onSuccess({ pledge }: { pledge: TrustPledge }) {
+    setRecorded((earlier) => [pledge, ...earlier.filter(({ id }) => id !== pledge.id)]);
+    form.reset({ ...blank, categoryId: form.getValues('categoryId') });
+  }
+  const save = form.handleSubmit((pledge) =>
+    record.mutate({ ...pledge, placeId: place.id, idempotencyKey }, { onSuccess, onSettled }),
+  );
+
+  // After the render, since a reset makes the form forget its fields until then.
+  useEffect(() => {
+    if (recorded.length > 0) setFocus('contact');
+  }, [recorded.length, setFocus]);
+
+  const [last] = recorded;
+  const failure = errors.categoryId?.message ?? record.error;
+  return (
+    <Page
+      title={t('record.title')}
+      footer={
+        <>
+          {failure && (
+            <FooterNote text={isUnreachable(failure) ? t('record.noAnswer') : errorText(failure)} />
+          )}
+          {!failure && last?.status === 'open' && (
+            <FooterNote
+              color="good"
+              text={t('record.saved', {
+                name: last.devoteeName,
+                amount: formatRupees(last.amountPaise),
+              })}
+            />
+          )}
+          <Button
+            label={t('record.saveAndNext')}
+            busy={record.isPending}
+            onPress={save}
+            testID="save-and-next"
+          />
+        </>
+      }
+    >
+      <CategoryField control={control} name="categoryId" categories={categories} scroll />
+      <FormProvider {...form}>
+        <DevoteeFields onFinish={() => setFocus('amountPaise')} />
+      </FormProvider>
+      <AmountField
+        control={control}
+        name="amountPaise"
+        {...movesOn}
+        enterKeyHint="done"
+        onSubmitEditing={() => void save()}
+      />
+      {last && (
+        <Section title={t('record.justNow')}>
+          <AppText color="inkSoft" testID="recorded-total">
+            {`${t('pledgeCount', { count: recorded.length })} · ${formatRupees(sumPaise(recorded.filter(({ status }) => status !== 'cancelled')))}`}
+          </AppText>
+          {recorded.slice(0, LATEST_SHOWN).map((pledge) => (
+            <PledgeEntry key={pledge.id} pledge={pledge} onPress={() => setOpened(pledge)} />
+          ))}
+        </Section>
+      )}
+      {opened && (
+        <PledgeSheet
+          pledge={opened}
+          isOwner={isOwner}
+          onChanged={(pledge) =>
+            setRecorded(recorded.map((each) => (each.id === pledge.id ? pledge : each)))
+          }
+          onClose={() => setOpened(undefined)}
+        />
+      )}
+      <LeaveGuard
+        hasUnsavedWork={Boolean(
+          dirtyFields.contact || dirtyFields.devoteeName || dirtyFields.amountPaise,
+        )}
+      />
+    </Page>
+  );
+}
+
+export function RecordPledgeScreen({ route }: ScreenProps<'RecordPledge'>) {
+  const { t } = useTranslation('pledges');
+  const page = { placeId: route.params.placeId, title: t('record.title') };
+  return (
+    <AdminsOnly {...page}>
+      {(_, role) => (
+        <PledgeFormGate {...page}>
+          {(trust) => <RecordPledgeForm {...trust} isOwner={role === 'owner'} />}
+        </PledgeFormGate>
+      )}
+    </AdminsOnly>
+  );
+}
