@@ -14,6 +14,7 @@ type CategoryFieldProps<Typed extends FieldValues, Clean> = Pick<
 > & {
   categories: readonly DonationCategory[];
   scroll?: boolean;
+  onChosen?: () => void;
 };
 
 export function CategoryField<Typed extends FieldValues, Clean>(
@@ -35,7 +36,10 @@ export function CategoryField<Typed extends FieldValues, Clean>(
         label={t('category')}
         choices={props.categories.map(({ id, name }) => ({ value: id, label: name }))}
         value={field.value}
-        onChange={field.onChange}
+        onChange={(id) => {
+          field.onChange(id);
+          props.onChosen?.();
+        }}
         scroll={props.scroll}
         testID="category"
       />

@@ -42,7 +42,7 @@ export function AdjustStep({ pledge, onSuccess }: StepProps) {
   const resolver = useMemo(() => zodResolver(schemaFor(pledge)), [pledge]);
   const { control, handleSubmit, setValue, formState } = useForm({
     resolver,
-    defaultValues: { way: 'by', paise: '', reason: '' },
+    defaultValues: { way: ways[0], paise: '', reason: '' },
   });
   const [way, typed] = useWatch({ control, name: ['way', 'paise'] });
   const typedPaise = typedSchema.safeParse(typed).data;

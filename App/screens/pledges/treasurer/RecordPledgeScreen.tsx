@@ -84,7 +84,13 @@ function RecordPledgeForm({ place, categories, isOwner }: OpenTrust & { isOwner:
         </>
       }
     >
-      <CategoryField control={control} name="categoryId" categories={categories} scroll />
+      <CategoryField
+        control={control}
+        name="categoryId"
+        categories={categories}
+        scroll
+        onChosen={() => form.getValues('contact') || setFocus('contact')}
+      />
       <FormProvider {...form}>
         <DevoteeFields onFinish={() => setFocus('amountPaise')} />
       </FormProvider>

@@ -96,8 +96,6 @@ export async function correct(context: Context, input: PledgeInput<'correct'>, c
   const { placeId, pledgeId, contact, devoteeName } = input;
   const { userId } = await requireTrustAdmin(context, caller, placeId);
   openForPledges(await getRow(context.db, places, placeId));
-  await spend(context, [recordingLimit, userId]);
-  const mobile = await mobileOf(context, contact);
   const deliveryId = idFor(context, userId, JSON.stringify(input));
   const address = {
     deliveryId,
@@ -105,9 +103,12 @@ export async function correct(context: Context, input: PledgeInput<'correct'>, c
     nameKeys: nameKeysOf(devoteeName),
     contactHint: contactHintOf(contact),
   };
-  return changeTrustPledge(context, input, (pledge, batch) => {
+  return changeTrustPledge(context, input, async (pledge, batch) => {
     const change = readdressing(pledge, address);
-    if (change.deliveryId) batch.put(pledgeDeliveries, { id: deliveryId, pledgeId, mobile });
+    if (!change.deliveryId) return change;
+    await spend(context, [recordingLimit, userId]);
+    const mobile = await mobileOf(context, contact);
+    batch.put(pledgeDeliveries, { id: deliveryId, pledgeId, mobile });
     return change;
   });
 }
