@@ -91,3 +91,10 @@ export async function removeExpiredExports({ db, media, clock }: Context): Promi
     );
   }
 }
+
+/** Any export may name a donor who has just left. The notes stay, for a file still being written. */
+export async function removeAllExports({ db, media }: Context): Promise<void> {
+  for await (const page of eachPage(db, expiredExports, [Number.MAX_SAFE_INTEGER])) {
+    await Promise.all(page.map(({ key }) => media.remove(key)));
+  }
+}
