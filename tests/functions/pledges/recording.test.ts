@@ -105,7 +105,7 @@ it('takes "not mine" off the list, and lets the trust send it to the right numbe
     contact: right.userCode,
     devoteeName: 'Shanta Devi',
   };
-  for (const _try of [1, 2]) {
+  for (let tries = 0; tries < 2; tries++) {
     await act('correct', correction, trust.editor);
     await runTriggers();
   }
