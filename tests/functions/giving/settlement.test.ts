@@ -1,3 +1,5 @@
+import * as logger from 'firebase-functions/logger';
+
 import { DAY, MINUTE } from '@domain/core/time';
 import { givingSummaries, givenInYear } from '@domain/payments/givingSummary';
 import { outcomeOf, payments } from '@domain/payments/payment';
@@ -7,6 +9,7 @@ import { receipts } from '@domain/receipts/receipt';
 
 import { withoutSignature } from '../../../dev/fakes/gateway/webhooks';
 import { docRef, getRow, updateRow } from '../../../functions/src/core/documents';
+import { drain } from '../../../functions/src/features/giving/settlement/drain';
 import { resolvePayment } from '../../../functions/src/features/giving/settlement/held';
 import { receiveWebhook } from '../../../functions/src/features/giving/settlement/webhook';
 import { breachesIn } from '../../support/ledger';
@@ -104,6 +107,24 @@ it('numbers a crowd without gap or repeat when three instances settle at once', 
     instances.flatMap((instance) => webhooks.map((each) => receiveWebhook(instance, each))),
   );
   expect((await Promise.all(crowd.map(receiptsOf))).flat()).toHaveLength(15);
+});
+
+it.each([
+  ['another instance settles it', () => drain({ ...context }, world.place.id), true],
+  ['the trust loses its 80G', () => updateRow(db, places, world.place.id, { is80G: false }), false],
+])('reads again, and raises no alarm, when %s in mid-drain', async (_, interfere, is80G) => {
+  const payment = await start();
+  const getAll = db.getAll.bind(db);
+  const spy = jest.spyOn(db, 'getAll').mockImplementation(async (...refs) => {
+    if (refs[0].parent.id !== places.name) return getAll(...refs);
+    spy.mockRestore();
+    const [place] = await getAll(refs[0]);
+    await interfere();
+    return [place, ...(await getAll(...refs.slice(1)))];
+  });
+  logger.error.mockClear();
+  expect(await pay(payment)).toMatchObject([{ number: '2026-27/000001', is80G }]);
+  expect(logger.error).not.toHaveBeenCalled();
 });
 
 it('sets aside a payment that cannot be settled, and it blocks no other', async () => {

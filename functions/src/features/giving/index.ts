@@ -3,7 +3,7 @@ import { givingCalls } from '@domain/payments/calls';
 import { serveCalls } from '../../core/calls';
 import { type Feature, onCreated } from '../../core/feature';
 import { recheck, startPayment } from './checkout';
-import { serveNotice } from './notices';
+import { NOTICES_AT_ONCE, serveNotice } from './notices';
 import { receiptPdf } from './receiptFiles';
 import { paymentNotices } from './records';
 import { sweepPayments } from './settlement/sweep';
@@ -22,7 +22,8 @@ export const givingFeature: Feature = {
     }),
   ],
   endpoints: { paymentWebhook },
-  // Few at a time, since each holds a PDF in memory.
-  triggers: { paymentNotice: onCreated(paymentNotices, serveNotice, { concurrency: 8 }) },
+  triggers: {
+    paymentNotice: onCreated(paymentNotices, serveNotice, { concurrency: NOTICES_AT_ONCE }),
+  },
   jobs: { sweepPayments: { every: 'minute', run: sweepPayments } },
 };

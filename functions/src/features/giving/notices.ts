@@ -8,6 +8,9 @@ import { pushWordsFor } from './pushWords';
 import { storeReceiptPdf } from './receiptFiles';
 import { paymentNotices } from './records';
 
+/** Few, since each holds a PDF in memory. */
+export const NOTICES_AT_ONCE = 8;
+
 /** Sends the push and stores the PDFs. It is retried on failure, and the receipts never wait for it. */
 export async function serveNotice(context: Context, { id }: { id: string }): Promise<void> {
   const { db } = context;

@@ -1,8 +1,8 @@
-import { readFileSync } from 'node:fs';
-
-import { create, type Font } from 'fontkit';
+import type { Font } from 'fontkit';
 
 import { type Script, splitByScript } from '@domain/core/scripts';
+
+import { fontIn } from './openFont';
 
 export type Weight = 'regular' | 'strong' | 'heading';
 
@@ -35,15 +35,6 @@ const heading = {
   latin: require.resolve('@expo-google-fonts/poppins/600SemiBold/Poppins_600SemiBold.ttf'),
 };
 const files: Record<Weight, Record<Script, string>> = { regular, strong, heading };
-
-// Parsing a font's shaping tables is most of a page's cost, so each is opened once.
-const opened = new Map<string, Font>();
-
-function fontIn(file: string): Font {
-  const font = opened.get(file) ?? (create(readFileSync(file)) as Font);
-  opened.set(file, font);
-  return font;
-}
 
 const unseen = /\p{Default_Ignorable_Code_Point}/gu;
 const graphemes = new Intl.Segmenter('en', { granularity: 'grapheme' });

@@ -12,33 +12,46 @@ const PAYMENTS_PER_BATCH = 100;
 /** A payment may touch a hundred pledges, and a commit may not exceed 10 MB. */
 const READS_PER_BATCH = 1500;
 
-function orSetAside(batch: GuardedBatch, paymentId: string, step: () => void): void {
-  try {
-    batch.wholly(step);
-  } catch (error) {
-    logger.error(`Payment ${paymentId} is set aside for the audit.`, error);
-    batch.update(payments, paymentId, { settlement: 'setAside' });
+async function fillBatch({ db, clock }: Context, placeId: string, batch: GuardedBatch) {
+  const setAside = new Map<string, unknown>();
+  function orSetAside(paymentId: string, step: () => void) {
+    try {
+      batch.wholly(step);
+    } catch (cause) {
+      setAside.set(paymentId, cause);
+      batch.update(payments, paymentId, { settlement: 'setAside' });
+    }
   }
+
+  const due = buildQuery(db, paymentsToSettleAtTrust, ['due', placeId]);
+  const found = await batch.find(due.limit(PAYMENTS_PER_BATCH));
+  const taken: string[] = [];
+  const needed: Wanted[] = [];
+  for (const id of found) {
+    if (needed.length >= READS_PER_BATCH) break;
+    orSetAside(id, () => {
+      needed.push(...neededToSettle(batch.existing(payments, id)));
+      taken.push(id);
+    });
+  }
+  await batch.load(needed);
+  for (const id of taken) orSetAside(id, () => settle(batch, id, clock.now()));
+  return {
+    setAside,
+    isFull: found.length === PAYMENTS_PER_BATCH || needed.length >= READS_PER_BATCH,
+  };
 }
 
 /** Resolves with whether more may be waiting. */
-const settleBatch = ({ db, clock }: Context, placeId: string): Promise<boolean> =>
-  commitGuarded(db, async (batch) => {
-    const due = buildQuery(db, paymentsToSettleAtTrust, ['due', placeId]);
-    const found = await batch.find(due.limit(PAYMENTS_PER_BATCH));
-    const taken: string[] = [];
-    const needed: Wanted[] = [];
-    for (const id of found) {
-      if (needed.length >= READS_PER_BATCH) break;
-      orSetAside(batch, id, () => {
-        needed.push(...neededToSettle(batch.existing(payments, id)));
-        taken.push(id);
-      });
-    }
-    await batch.load(needed);
-    for (const id of taken) orSetAside(batch, id, () => settle(batch, id, clock.now()));
-    return found.length === PAYMENTS_PER_BATCH || needed.length >= READS_PER_BATCH;
-  });
+async function settleBatch(context: Context, placeId: string): Promise<boolean> {
+  const { setAside, isFull } = await commitGuarded(context.db, (batch) =>
+    fillBatch(context, placeId, batch),
+  );
+  // Only now is it certain: a try that another instance overtakes also finds faults, but never commits.
+  for (const [id, cause] of setAside)
+    logger.error(`Payment ${id} is set aside for the audit.`, cause);
+  return isFull;
+}
 
 interface Drain {
   hasBegun: boolean;
