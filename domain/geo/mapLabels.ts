@@ -19,7 +19,7 @@ const placed = (rows: string[]) =>
 const towns = placed(indiaTable.rows);
 const townsAndLocalities = [...towns, ...placed(localityTable.rows)];
 
-const overlap = (a: Footprint, b: Footprint) =>
+export const overlap = (a: Footprint, b: Footprint): boolean =>
   Math.abs(a.left - b.left) < (a.width + b.width) / 2 &&
   Math.abs(a.top - b.top) < (a.height + b.height) / 2;
 
@@ -34,8 +34,8 @@ export function townLabels(
     const { left, top } = toScreen(view, at);
     if (left < 0 || left > view.width || top < 0 || top > view.height) continue;
     const size = sizeOf(town);
-    // The middle of a town is often under a pin, so its name may also stand just below or above.
-    const label = [0, 2, -2]
+    // The middle of a city or tirth is often under a pin, so its name may step aside.
+    const label = (town.localNames.length > 0 ? [0, 2, -2] : [0])
       .map((lines) => ({ town, left, top: top + lines * size.height, ...size }))
       .find((spot) => ![...taken, ...labels].some((other) => overlap(spot, other)));
     if (label && labels.push(label) === MAX_LABELS) break;

@@ -18,8 +18,8 @@ function pincodesOfDistrict(prefix: string): Town[] {
       zone: INDIA_ZONE,
       pincode: prefix + code.slice(0, 3),
       lat: Number(code.slice(3, 8)) / 1000,
-      lon: Number(code.slice(8)) / 1000,
-      approximate: false,
+      lon: Number(code.slice(8, 13)) / 1000,
+      approximate: code.endsWith('~'),
     }));
   });
 }

@@ -13,7 +13,7 @@ export const townSchema = pointSchema.extend({
   /** In Devanagari, Gujarati, Kannada and Tamil. Only the larger cities and the tirths have them. */
   localNames: z.array(z.string()),
   pincode: z.string().nullable(),
-  /** The pincode is in no table, so this is the middle of the codes that begin like it. */
+  /** No source has this pincode's own position, so it is placed by its neighbours or its town. */
   approximate: z.boolean(),
 });
 export type Town = z.infer<typeof townSchema>;

@@ -33,6 +33,15 @@ describe('pincodes', () => {
     expect(distanceKm(area, { lat: 13.094, lon: 80.279 })).toBeLessThan(20);
   });
 
+  test.each([
+    ['180001', 'Jammu', 32.73, 74.86],
+    ['194101', 'Leh', 34.16, 77.58],
+  ])('%s, whose whole district has no centroid, is placed at %s', (pincode, name, lat, lon) => {
+    const area = locatePincode(pincode);
+    expect(area).toMatchObject({ name, approximate: true });
+    expect(distanceKm(area, { lat, lon })).toBeLessThan(5);
+  });
+
   test.each(['302 001', '३०२००१', '૩૦૨૦૦૧', '೩೦೨೦೦೧', ' 302-001 ', 'Jaipur - 302001'])(
     '%p is read as 302001',
     (text) => expect(suggestTowns(text)).toMatchObject([{ pincode: '302001' }]),

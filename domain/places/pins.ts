@@ -4,8 +4,8 @@ import { cornersOf, MAX_ZOOM, MIN_ZOOM, TILE_SIZE, type MapView } from '../geo/m
 import { project, unproject, type WorldPoint } from '../geo/mercator';
 import type { NearbyPlace } from './nearby';
 
-/** Pins nearer than this, in points, could not be told apart by a thumb. */
-const CROWDED = 44;
+/** Pins nearer than this, in points, would cover each other. */
+const CROWDED = 38;
 
 export interface Pin {
   at: WorldPoint;

@@ -39,7 +39,7 @@ export const scenes: Scene[] = [
   }),
   explore('map', search('302001'), ...toMap),
   explore('map-coast', search('400002'), ...toMap),
-  explore('map-card', search('302001'), ...toMap, { tap: 'map-pin' }, { see: 'pin-card' }),
+  explore('map-card', search('364270'), ...toMap, { tap: 'map-pin' }, { see: 'pin-card' }),
   { name: 'trust', path: `trust/${mandir}`, steps: [{ see: 'trust-facilities' }] },
   trustTab('notice', `post-${mandir}-notice-3`),
   trustTab('event', `post-${mandir}-event-3`),

@@ -1,9 +1,8 @@
 import { Image, type ImageProps } from 'expo-image';
 
 import type { Picture } from '@domain/places/photo';
-import { publicFileUrl } from '@domain/storage/keys';
 
-import { cloud } from '@/services/outside';
+import { publicFileAddress } from '@/services/files';
 
 interface StoredPictureProps extends Pick<ImageProps, 'style' | 'contentFit' | 'testID'> {
   picture: Pick<Picture, 'storageKey' | 'blurhash'>;
@@ -20,7 +19,7 @@ export function StoredPicture({
 }: StoredPictureProps) {
   return (
     <Image
-      source={{ uri: publicFileUrl(cloud().functionsAddress, picture.storageKey) }}
+      source={{ uri: publicFileAddress(picture.storageKey) }}
       placeholder={{ blurhash: picture.blurhash }}
       placeholderContentFit="cover"
       recyclingKey={picture.storageKey}

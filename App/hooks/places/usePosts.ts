@@ -11,14 +11,32 @@ import {
   readPost,
   readPostsOfPlace,
 } from '@/services/places/posts';
-import { defineOfflineCopy } from '@/services/storage/offlineCopy';
+import { defineOfflineCopy, type OfflineCopy } from '@/services/storage/offlineCopy';
 
 import { usePagedRows } from '../usePagedRows';
 
 const LISTS = ['places', 'posts'];
 
-const copyNamed = (name: string) =>
-  defineOfflineCopy({ name, scope: 'device', schema: pagesOf(postSchema), budget: 45_000 });
+/** An offline copy that leaves out the events that have ended since it was saved. */
+function copyNamed(name: string): OfflineCopy<Pages<Post>> {
+  const stored = defineOfflineCopy({
+    name,
+    scope: 'device',
+    schema: pagesOf(postSchema),
+    budget: 45_000,
+  });
+  return {
+    write: stored.write,
+    async read(key) {
+      const saved = await stored.read(key);
+      for (const page of saved?.data.pages ?? []) {
+        page.rows = page.rows.filter(({ overAt }) => overAt === null || overAt >= Date.now());
+      }
+      return saved;
+    },
+  };
+}
+
 const trustCopy = copyNamed('trustPosts');
 const eventsCopy = copyNamed('nearbyEvents');
 const newsCopy = copyNamed('latestNews');

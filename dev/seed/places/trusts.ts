@@ -1,4 +1,5 @@
 import type { Sect } from '@domain/core/sects';
+import type { Point } from '@domain/geo/distance';
 import type { Place, PlaceType } from '@domain/places/place';
 
 import { knownTrusts, sample80GText, type KnownTrust } from '../knownTrusts';
@@ -100,6 +101,12 @@ function nameOf(type: PlaceType, sect: Sect | null, patron: string): string {
 const GOLDEN_ANGLE = 2.39996;
 const KM_PER_DEGREE = 111;
 
+/** Scatters points evenly around a middle, and the same way on every run. */
+export const onSpiral = (middle: Point, km: number, turn: number): Point => ({
+  lat: middle.lat + (km / KM_PER_DEGREE) * Math.sin(turn * GOLDEN_ANGLE),
+  lon: middle.lon + (km / KM_PER_DEGREE) * Math.cos(turn * GOLDEN_ANGLE),
+});
+
 const generatedTrusts = cities
   .flatMap((city) => Array.from({ length: city[4] }, (_, index) => ({ city, index })))
   .map(
@@ -107,7 +114,6 @@ const generatedTrusts = cities
       const type = inTurn(typeCycle, index);
       const sect = type === 'mandir' ? (onlySect ?? (index % 2 ? 'shwetambar' : 'digambar')) : null;
       const quarter = inTurn(quarters, serial * 7);
-      const degreesOut = (spreadKm * (0.18 + (0.82 * index) / count)) / KM_PER_DEGREE;
       const acceptsDonations = serial % 4 !== 3;
       const is80G = acceptsDonations && serial % 3 !== 1;
       const place: Place = {
@@ -115,8 +121,7 @@ const generatedTrusts = cities
         name: `${nameOf(type, sect, inTurn(tirthankaras, serial))}, ${quarter}`,
         type,
         sect,
-        lat: lat + degreesOut * Math.sin(index * GOLDEN_ANGLE),
-        lon: lon + degreesOut * Math.cos(index * GOLDEN_ANGLE),
+        ...onSpiral({ lat, lon }, spreadKm * (0.18 + (0.82 * index) / count), index),
         addressText: `${serial + 2} Udaharan Marg, ${quarter}`,
         city,
         pincode,

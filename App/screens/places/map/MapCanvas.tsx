@@ -79,6 +79,7 @@ export function MapCanvas({
             centre={centre}
             pins={pins}
           />
+          <SearchCentre at={centre} live={live} />
           {pins.map((pin) => {
             const { id } = pin.rows[0].place;
             return (
@@ -91,7 +92,6 @@ export function MapCanvas({
               />
             );
           })}
-          <SearchCentre at={centre} live={live} />
         </View>
       </GestureDetector>
       <View style={styles.scale}>

@@ -1,16 +1,16 @@
 import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 
-import { townLabels } from '@domain/geo/mapLabels';
+import { overlap, townLabels } from '@domain/geo/mapLabels';
 import { isAreaLayer, mapLayers, TILE_EXTENT, type MapLayer } from '@domain/geo/mapSheet';
 import { tilePaths } from '@domain/geo/mapTiles';
 import { pointsPerKm, tilesIn, toScreen, type Camera, type MapView } from '@domain/geo/mapView';
 import type { WorldPoint } from '@domain/geo/mercator';
 import { townName } from '@domain/geo/town';
 import type { Pin } from '@domain/places/pins';
-import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/ui/AppText';
 import { useLanguage } from '@/state/settingsStore';
@@ -122,9 +122,11 @@ export const MapGround = memo(function MapGround({ view, live, centre, pins }: M
           ))}
         </G>
       </Svg>
-      {rings.map(({ km, left, top }) => (
-        <Label key={km} left={left} top={top} text={t('km', { km })} />
-      ))}
+      {rings
+        .filter((label) => !marks.some((mark) => overlap(label, mark)))
+        .map(({ km, left, top }) => (
+          <Label key={km} left={left} top={top} text={t('km', { km })} />
+        ))}
       {towns.map(({ town, left, top }) => (
         <Label key={town.name + town.lat} left={left} top={top} text={townName(town, language)} />
       ))}

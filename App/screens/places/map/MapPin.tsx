@@ -37,6 +37,7 @@ export function SearchCentre(anchor: Anchor) {
   const { info, card } = useColors();
   return (
     <Anchored {...anchor}>
+      <View style={[styles.halo, { backgroundColor: info }]} />
       <View
         accessible
         role="img"
@@ -95,7 +96,6 @@ const styles = StyleSheet.create({
     left: '50%',
     top: '50%',
     margin: -TOUCH_TARGET / 2,
-    pointerEvents: 'box-none',
   },
   pin: {
     ...centred,
@@ -104,11 +104,12 @@ const styles = StyleSheet.create({
     borderRadius: corners.pill,
     borderWidth: 2,
   },
+  // Wider than a pin, so that it shows from under one.
+  halo: { position: 'absolute', width: 58, height: 58, borderRadius: corners.pill, opacity: 0.25 },
   centre: {
     width: 16,
     height: 16,
     borderRadius: corners.pill,
     borderWidth: 3,
-    pointerEvents: 'none',
   },
 });
