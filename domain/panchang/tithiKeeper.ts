@@ -77,7 +77,11 @@ export function createTithiKeeper(
     const days = [-3, -2, -1, 0, 1, 2, 3]
       .map((offset) => computedDayOf(tithi) + offset)
       .filter((day) => publishedOn(day)?.tithi === tithi);
-    return days.length > 0 ? oneOf(days) : undefined;
+    if (days.length === 0) return undefined;
+    // A second Satam that only stands in for a doubled Atham does not take the first one's place.
+    const isAsComputed =
+      days.includes(computedDayOf(tithi)) && !days.includes(computedDayOf(tithi + 1));
+    return isAsComputed && tradition.shieldsParvas ? computedDayOf(tithi) : oneOf(days);
   }
 
   /** A row that gives a tithi's day to another tithi pushes it to the neighbouring day. */

@@ -4,7 +4,7 @@ import { languages, type Language, type Translated } from '@domain/core/language
 import { foldSpelling } from '@domain/core/phonetic';
 import { fromIsoDate, isServed } from '@domain/panchang/civilDay';
 import { monthName, nakshatraName, pakshaNames, tithiName } from '@domain/panchang/names';
-import { pakshas, type Paksha } from '@domain/panchang/tithi';
+import { nameTithi, pakshas, type Paksha } from '@domain/panchang/tithi';
 import { shwetambarTraditions, traditionIds, type TraditionId } from '@domain/panchang/traditions';
 
 import { cellOf, choiceCell, textCell, wholeNumberCell } from '../csv/cells';
@@ -34,32 +34,28 @@ function namedCell<Value>(expected: string, namesOfValues: [Value, string[]][]) 
   });
 }
 
-/** A number from 1 to `count`, or its name in any of the six languages. */
+const upTo = (length: number) => Array.from({ length }, (_, index) => index + 1);
+
+/** One of the numbers, or its name in any of the six languages. */
 const numberedCell = (
   expected: string,
-  count: number,
+  numbers: number[],
   nameOf: (number: number, language: Language) => string,
-  otherNames: Record<number, string> = {},
 ) =>
   namedCell(
     expected,
-    Array.from({ length: count }, (_, index) => index + 1).map((number): [number, string[]] => [
+    numbers.map((number): [number, string[]] => [
       number,
-      [`${number}`, otherNames[number] ?? [], languages.map((each) => nameOf(number, each))].flat(),
+      [`${number}`, ...languages.map((language) => nameOf(number, language))],
     ]),
   );
 
-export const AMAVASYA = 16;
+export const AMAVASYA = 30;
 
 export const tithiCell = numberedCell(
   'a tithi: 1 to 15, 30, or its name',
-  AMAVASYA,
-  (number, language) =>
-    tithiName(
-      number === AMAVASYA ? { paksha: 'krishna', tithi: 15 } : { paksha: 'shukla', tithi: number },
-      language,
-    ),
-  { [AMAVASYA]: '30' },
+  [...upTo(15), AMAVASYA],
+  (number, language) => tithiName(nameTithi(number - 1), language),
 );
 
 export const pakshaCell = namedCell(
@@ -67,9 +63,17 @@ export const pakshaCell = namedCell(
   pakshas.map((paksha): [Paksha, string[]] => [paksha, Object.values(pakshaNames[paksha])]),
 );
 
-export const nakshatraCell = numberedCell('a nakshatra: 1 to 27, or its name', 27, nakshatraName);
+export const nakshatraCell = numberedCell(
+  'a nakshatra: 1 to 27, or its name',
+  upTo(27),
+  nakshatraName,
+);
 
-export const monthCell = numberedCell('a month: 1 (Chaitra) to 12, or its name', 12, monthName);
+export const monthCell = numberedCell(
+  'a month: 1 (Chaitra) to 12, or its name',
+  upTo(12),
+  monthName,
+);
 
 export const textUpTo = (most: number) => textCell.max(most, `is longer than ${most} characters`);
 

@@ -24,7 +24,7 @@ import {
 } from './cells';
 
 /** No almanac is further than this from the sky, so a row that is must be a slip of the hand. */
-const MOST_TITHIS_OFF = 2;
+export const MOST_TITHIS_OFF = 2;
 
 const skyTithiOn = (date: string) => tithiAt(dawnOn(fromIsoDate(date), MUMBAI));
 

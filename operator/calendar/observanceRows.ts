@@ -4,7 +4,7 @@ import { createAlmanac } from '@domain/panchang/almanac';
 import { fromIsoDate, toIsoDate } from '@domain/panchang/civilDay';
 import {
   fortnightlyRules,
-  furthestMoveOf,
+  FURTHEST_MOVE,
   yearlyRulesOf,
 } from '@domain/panchang/observances/schedule';
 import {
@@ -17,6 +17,7 @@ import { traditionIds, type TraditionId } from '@domain/panchang/traditions';
 import { cellOf, choiceCell, dateCell, wholeNumberCell } from '../csv/cells';
 import { readCsv } from '../csv/readCsv';
 import { audienceCell, rowCheck, textUpTo, traditionsOf, translatedOf, type Fault } from './cells';
+import { MOST_TITHIS_OFF } from './dayRows';
 
 const title = textUpTo(120).optional();
 
@@ -53,7 +54,8 @@ function createLookUp() {
       // Those who keep Samvatsari on Panchami call it plain Samvatsari too.
       const rule = rules.find(({ id }) => id === row.id || id === `${row.id}-panchami`);
       if (!rule || !traditionsOf(row.tradition).includes(almanac.tradition)) return [];
-      const [day, reach] = [fromIsoDate(row.date), furthestMoveOf(rule.kind)];
+      const day = fromIsoDate(row.date);
+      const reach = rule.kind === 'parva_tithi' ? MOST_TITHIS_OFF : FURTHEST_MOVE;
       const moved = almanac
         .observancesIn({ from: day - reach, to: day + reach })
         .find(({ id, from }) => id === rule.id && from >= day - reach);

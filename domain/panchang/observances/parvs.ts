@@ -93,3 +93,14 @@ export const parvs: readonly TraditionalRule[] = [
   parv('maryada-mahotsav', ['terapanth'], { on: sud('magha', 7) }),
   parv('fagan-feri', murtipujak, { on: sud('phalguna', 13) }),
 ];
+
+/** A kalyanak goes with the parv that celebrates it, when the operator moves that parv. */
+export const kalyanakOfParv: Record<string, string> = {
+  'rishabh-jayanti': 'tirthankar-1-janma',
+  'rishabh-nirvan': 'tirthankar-1-moksha',
+  'meru-trayodashi': 'tirthankar-1-moksha',
+  'paush-dashami': 'tirthankar-23-janma',
+  'moksha-saptami': 'tirthankar-23-moksha',
+  'mahavir-janma-kalyanak': 'tirthankar-24-janma',
+  'mahavir-nirvan': 'tirthankar-24-moksha',
+};

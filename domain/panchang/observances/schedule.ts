@@ -9,7 +9,7 @@ import { type TraditionId, traditions } from '../traditions';
 import { composed } from '../words';
 import { anniversaries } from './anniversaries';
 import { kalyanaksOf } from './kalyanaks';
-import { parvs } from './parvs';
+import { kalyanakOfParv, parvs } from './parvs';
 import type { LunarDate, Timing, YearlyRule } from './rule';
 
 /** One occurrence of an observance, from its first day to its last. */
@@ -45,11 +45,11 @@ export const byPrecedence = (one: Observance, other: Observance): number =>
   lengthOf(one) - lengthOf(other);
 
 /** How many days from its computed date a row may put an observance. Sanghs can be a month apart. */
-export const furthestMoveOf = (kind: ObservanceKind): number => (kind === 'parva_tithi' ? 3 : 45);
+export const FURTHEST_MOVE = 45;
 
 /** Rows are checked at Mumbai, and another calendar place can compute a day or two differently. */
-const standsFor = (published: CivilDay, computed: CivilDay, kind: ObservanceKind) =>
-  Math.abs(published - computed) <= furthestMoveOf(kind) + 2;
+const standsFor = (published: CivilDay, computed: CivilDay) =>
+  Math.abs(published - computed) <= FURTHEST_MOVE + 2;
 
 /** Returns the function that lists a tradition's observances that touch a range, in date order. */
 export function createSchedule(
@@ -89,7 +89,7 @@ export function createSchedule(
     let announced: CivilDay | undefined;
     for (const { rule, day } of published) {
       if (!rule?.great || !('daysBeforeSamvatsari' in rule.timing)) continue;
-      if (!standsFor(day + rule.timing.daysBeforeSamvatsari, computed, rule.kind)) continue;
+      if (!standsFor(day + rule.timing.daysBeforeSamvatsari, computed)) continue;
       if (rule.timing.daysBeforeSamvatsari === 0) return day;
       announced = day + rule.timing.daysBeforeSamvatsari;
     }
@@ -99,7 +99,12 @@ export function createSchedule(
   function occurrence({ id, kind, title, great, timing }: YearlyRule, year: number): Observance {
     const last = dayOf(lastTithiOf(timing, year));
     const base: Observance = { id, kind, title, great, from: last, to: last, standing: 'computed' };
-    if ('on' in timing) return base;
+    if ('on' in timing) {
+      const parv = published.find(
+        ({ observanceId, day }) => kalyanakOfParv[observanceId] === id && standsFor(day, last),
+      );
+      return parv ? { ...base, from: parv.day, to: parv.day, standing: 'published' } : base;
+    }
     if ('endingOn' in timing) return { ...base, from: last - timing.days + 1 };
     if ('to' in timing) {
       const first = dayOf(tithiOf(timing.from, year));
@@ -136,8 +141,8 @@ export function createSchedule(
     return found;
   }
 
-  const isMoved = ({ id, kind, from }: Observance) =>
-    published.some(({ observanceId, day }) => observanceId === id && standsFor(day, from, kind));
+  const isMoved = ({ id, from }: Observance) =>
+    published.some(({ observanceId, day }) => observanceId === id && standsFor(day, from));
 
   function asPublished({ rule, day, ...row }: (typeof published)[number]): Observance {
     const computed = rule && occurrence(rule, lunarYearAt(keeper.sunriseTithi(day)));
@@ -150,7 +155,7 @@ export function createSchedule(
     const first = keeper.sunriseTithi(from) - 4;
     const last = keeper.sunriseTithi(to) + 4;
     // An announced Samvatsari can bring the days tied to it from a month away.
-    const slack = published.length > 0 ? furthestMoveOf('parv') : 0;
+    const slack = published.length > 0 ? FURTHEST_MOVE : 0;
     const computed = [...yearlyNear(first - slack, last + slack), ...fortnightlyNear(first, last)];
     const nearby = published.filter(({ day }) => day >= from - slack && day <= to);
     return [...computed.filter((observance) => !isMoved(observance)), ...nearby.map(asPublished)]

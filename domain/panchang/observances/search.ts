@@ -22,7 +22,9 @@ const otherNames = {
 const soundsOf = (text: string) =>
   foldSpelling(text).replace(/\Ba/g, '').split(' ').filter(Boolean);
 
-const questionWords = soundsOf('when is the next kab hai kyare chhe kadhi aahe agli agla');
+const fillerWords = soundsOf(
+  'when is the next kab hai kyare chhe kadhi aahe agli agla shri bhagwan parv mahaparv tithi',
+);
 
 /** Any tithi can be asked for, though only Ashtami and Chaudas are listed unasked. */
 function otherTithisIn(almanac: Almanac, range: DayRange): Observance[] {
@@ -59,7 +61,7 @@ export function createObservanceSearch(
     const typed = soundsOf(query);
     if (query.trim() === '') return listed;
     all ??= [...listed, ...otherTithisIn(almanac, range)];
-    const meant = typed.filter((word) => !questionWords.includes(word));
+    const meant = typed.filter((word) => !fillerWords.includes(word));
     const starts = meant.length > 0 ? meant : typed;
     return all
       .filter((one) => starts.every((start) => wordsOf(one).some((word) => word.startsWith(start))))
