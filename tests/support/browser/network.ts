@@ -13,7 +13,7 @@ export function networkSwitch(browser: BrowserContext): (state: NetworkState) =>
   const { appUrl, functionsUrl } = currentStack();
   const unanswered: Route[] = [];
   let current: NetworkState = 'normal';
-  let isRouted = false;
+  let routing: Promise<void> | undefined;
 
   async function handle(route: Route) {
     const url = route.request().url();
@@ -28,10 +28,15 @@ export function networkSwitch(browser: BrowserContext): (state: NetworkState) =>
   // A page that has gone away no longer wants its answer.
   const ignoreClosed = () => undefined;
 
+  async function startRouting() {
+    // Chromium counts a page that a route supplied as remote, and asks before it calls the emulators.
+    await browser.grantPermissions(['local-network-access']);
+    await browser.route('**', (route) => handle(route).catch(ignoreClosed));
+  }
+
   return async (state) => {
     current = state;
-    if (!isRouted) await browser.route('**', (route) => handle(route).catch(ignoreClosed));
-    isRouted = true;
+    await (routing ??= startRouting());
     await browser.setOffline(state === 'none');
     for (const route of unanswered.splice(0)) await route.abort('timedout').catch(ignoreClosed);
   };

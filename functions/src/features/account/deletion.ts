@@ -10,6 +10,7 @@ import { eraseAdminLinks } from '../admin/erase';
 import { eraseAds } from '../ads/erase';
 import { anonymiseGiving } from '../giving/anonymise';
 import { erasePledges } from '../pledges/erase';
+import { removeAllExports } from '../pledges/export/exports';
 import { releaseDevices } from './devices';
 import { eraseTickets } from './support';
 import { claimsOf } from './users';
@@ -24,6 +25,8 @@ const eraseSteps: ((context: Context, userId: string) => Promise<unknown>)[] = [
   eraseAdminLinks,
   erasePledges,
   anonymiseGiving,
+  // A treasurer's export is kept for some minutes after its download, and names its donors.
+  removeAllExports,
 ];
 
 async function eraseProfile(context: Context, user: User) {
