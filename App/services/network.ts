@@ -3,14 +3,11 @@ import { AppState } from 'react-native';
 
 import { useConnection } from '@/state/connectionStore';
 
-import { probeUntilAnswered } from './firebase/reach';
-
 function note({ isConnected }: NetworkState): void {
   useConnection.setState({ hasNetwork: isConnected !== false });
-  if (!useConnection.getState().serverAnswers) void probeUntilAnswered();
 }
 
-export const checkNetwork = (): Promise<void> => getNetworkStateAsync().then(note, () => note({}));
+const checkNetwork = (): Promise<void> => getNetworkStateAsync().then(note, () => note({}));
 
 export function watchNetwork(): void {
   void checkNetwork();

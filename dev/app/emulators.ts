@@ -1,6 +1,7 @@
 import Constants from 'expo-constants';
 import { browserLocalPersistence, connectAuthEmulator } from 'firebase/auth';
-import { connectFirestoreEmulator } from 'firebase/firestore';
+import { initializeFirestore } from 'firebase/firestore';
+import { connectFirestoreEmulator } from 'firebase/firestore/lite';
 import { connectFunctionsEmulator } from 'firebase/functions';
 import { Platform } from 'react-native';
 
@@ -28,5 +29,7 @@ export function openEmulators(): Cloud {
   connectAuthEmulator(cloud.auth, `http://${HOST}:${ports.auth}`, { disableWarnings: true });
   connectFirestoreEmulator(cloud.firestore, HOST, ports.firestore);
   connectFunctionsEmulator(cloud.functions, HOST, ports.functions);
-  return { ...cloud, functionsAddress };
+  const liveFirestore = () =>
+    initializeFirestore(cloud.auth.app, { host: `${HOST}:${ports.firestore}`, ssl: false });
+  return { ...cloud, liveFirestore, functionsAddress };
 }

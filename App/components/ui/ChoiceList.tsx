@@ -8,7 +8,7 @@ import { Inline, Stack } from './Stack';
 
 export function ChoiceList<Value>({ label, choices, value, onChange, testID }: Choosing<Value>) {
   return (
-    <Stack role="radiogroup" aria-label={label} gap="sm" testID={testID}>
+    <Stack role="radiogroup" aria-label={label} gap="xs" testID={testID}>
       {choices.map((choice) => {
         const selected = choice.value === value;
         return (
@@ -18,7 +18,7 @@ export function ChoiceList<Value>({ label, choices, value, onChange, testID }: C
             aria-checked={selected}
             selected={selected}
             onPress={() => onChange(choice.value)}
-            style={{ borderRadius: corners.field, paddingVertical: gaps.md }}
+            style={{ borderRadius: corners.field, paddingVertical: gaps.sm }}
             testID={testID && `${testID}-${choice.value}`}
           >
             <Inline gap="md">

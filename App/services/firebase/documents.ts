@@ -1,30 +1,23 @@
-import { doc, getDocFromServer, setDoc, type DocumentSnapshot } from 'firebase/firestore';
+import { doc, getDoc, setDoc } from 'firebase/firestore/lite';
 
 import { idSchema, type Collection } from '@domain/core/collections';
 
 import { cloud } from '../outside';
 import { reach } from './reach';
+import { rowsOf } from './rows';
 
 type Identified = { id: string };
 
 const reference = (from: Collection, id: string) => doc(cloud().firestore, from.name, id);
 
-/** Null for a missing or malformed document, so that one bad row never blanks a screen. */
-export function rowOf<Row extends Identified>(
-  from: Collection<Row>,
-  snapshot: DocumentSnapshot,
-): Row | null {
-  if (!snapshot.exists()) return null;
-  return from.schema.safeParse({ ...snapshot.data(), id: snapshot.id }).data ?? null;
-}
-
+/** Null for a missing or malformed document. */
 export async function readDocument<Row extends Identified>(
   from: Collection<Row>,
   id: string,
 ): Promise<Row | null> {
   // Ids arrive in deep links, where a slash would name another document.
   if (!idSchema.safeParse(id).success) return null;
-  return rowOf(from, await reach(() => getDocFromServer(reference(from, id))));
+  return rowsOf(from, [await reach(() => getDoc(reference(from, id)))])[0] ?? null;
 }
 
 /**

@@ -1,4 +1,4 @@
-import { disableNetwork, doc, enableNetwork, getDocFromServer } from 'firebase/firestore';
+import { doc, getDoc } from 'firebase/firestore/lite';
 import timeLimit, { TimeoutError } from 'p-timeout';
 
 import { Refusal } from '@domain/core/refusal';
@@ -9,12 +9,33 @@ import { isOnline, useConnection } from '@/state/connectionStore';
 import { codeOf, unreachable } from '../failures';
 import { cloud } from '../outside';
 
-// Firestore gives up on connecting after 10 s, but waits for ever on a stream that goes silent.
-const ANSWER_LIMIT = 20 * SECOND;
-const PROBE_PAUSE = 4 * SECOND;
+// The SDK sets no limit of its own.
+const ANSWER_LIMIT = 15 * SECOND;
+const PROBE_PAUSE = 3 * SECOND;
+
+// A request that got no HTTP status is reported as "unknown".
+const silentCodes: unknown[] = [
+  'unknown',
+  'unavailable',
+  'deadline-exceeded',
+  'auth/network-request-failed',
+];
 
 const isSilence = (error: unknown) =>
-  error instanceof TimeoutError || codeOf(error) === 'unavailable';
+  error instanceof TimeoutError || silentCodes.includes(codeOf(error));
+
+const serverAnswers = (): Promise<boolean> =>
+  timeLimit(getDoc(doc(cloud().firestore, 'catalogues/probe')), ANSWER_LIMIT).then(
+    () => true,
+    (error: unknown) => !isSilence(error),
+  );
+
+async function stayOfflineUntilAnswered(): Promise<void> {
+  useConnection.setState({ serverAnswers: false });
+  do await new Promise((resume) => setTimeout(resume, PROBE_PAUSE));
+  while (!useConnection.getState().hasNetwork || !(await serverAnswers()));
+  useConnection.setState({ serverAnswers: true });
+}
 
 /** The one way to Firestore: it ends in time, and keeps the Offline banner true. */
 export async function reach<Answer>(request: () => Promise<Answer>): Promise<Answer> {
@@ -26,35 +47,7 @@ export async function reach<Answer>(request: () => Promise<Answer>): Promise<Ans
       throw new Refusal('permission-denied', 'common:error.notAllowed');
     }
     if (!isSilence(error)) throw error;
-    useConnection.setState({ serverAnswers: false });
-    void probeUntilAnswered();
+    if (useConnection.getState().serverAnswers) void stayOfflineUntilAnswered();
     throw unreachable();
-  }
-}
-
-async function serverAnswers(): Promise<boolean> {
-  const { firestore } = cloud();
-  // A new connection skips the SDK's own back-off, which grows to a minute.
-  await disableNetwork(firestore);
-  await enableNetwork(firestore);
-  return timeLimit(getDocFromServer(doc(firestore, 'catalogues/probe')), ANSWER_LIMIT).then(
-    () => true,
-    (error: unknown) => !isSilence(error),
-  );
-}
-
-let isProbing = false;
-
-/** Rests while the phone has no network; its return starts this again. */
-export async function probeUntilAnswered(): Promise<void> {
-  if (isProbing) return;
-  isProbing = true;
-  try {
-    while (useConnection.getState().hasNetwork) {
-      if (await serverAnswers()) return useConnection.setState({ serverAnswers: true });
-      await new Promise((resume) => setTimeout(resume, PROBE_PAUSE));
-    }
-  } finally {
-    isProbing = false;
   }
 }
