@@ -1,7 +1,9 @@
 import Mustache from 'mustache';
 
 import { formatRupees } from '@domain/money/amount';
+import { places } from '@domain/places/place';
 
+import { getRow } from '../../../functions/src/core/documents';
 import type { Endpoint } from '../../../functions/src/core/feature';
 import { checkoutPage } from './checkoutPage';
 import type { FakeGateway, FakeOrder } from './fakeGateway';
@@ -28,7 +30,7 @@ export const checkoutEndpoint = (
   gateway: FakeGateway,
   deliver: (webhook: Webhook) => Promise<unknown>,
 ): Endpoint => ({
-  async handle(_context, request, response) {
+  async handle({ db }, request, response) {
     const order = gateway.orderOf(String(request.query.order));
     if (!order) {
       const newest = gateway.orders().sort((a, b) => b.expiresAt - a.expiresAt);
@@ -39,8 +41,11 @@ export const checkoutEndpoint = (
 
     const { usual, rare } = playsFor(gateway, order);
     if (request.method !== 'POST') {
+      const trust = await getRow(db, places, order.placeId);
       const cameFrom = request.get('referer');
-      response.send(Mustache.render(checkoutPage, { order: viewOf(order), usual, rare, cameFrom }));
+      response.send(
+        Mustache.render(checkoutPage, { order: viewOf(order), trust, usual, rare, cameFrom }),
+      );
       return;
     }
 

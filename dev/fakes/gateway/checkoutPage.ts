@@ -29,7 +29,7 @@ export const checkoutPage = `<!doctype html>
   <header>
     <p>Test checkout · {{standing}}</p>
     <h1>{{amount}}</h1>
-    <p>to {{vendorId}}</p>
+    <p>to {{trust.name}}</p>
   </header>
   {{#refunded}}
   <p>Now reverse it in the ledger:<br><code>npm run dev:operator -- payments reverse {{paymentId}}</code></p>
