@@ -20,5 +20,4 @@ export const phone: Device = {
     return SystemDatePicker;
   },
   shrinkImage: (uri, maxSide) => shrinkImage(uri, maxSide),
-  extraTextScale: 1,
 };

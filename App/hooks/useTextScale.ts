@@ -1,10 +1,12 @@
+import { createContext, use } from 'react';
 import { useWindowDimensions } from 'react-native';
 
-import { device } from '@/services/outside';
+/** Applied on top of the system's own font scaling, so 1 on a phone. */
+export const ExtraTextScale = createContext(1);
 
 /** How much larger than normal the user has asked text to be; for layouts that must rearrange. */
 export function useTextScale(): number {
-  return useWindowDimensions().fontScale * device().extraTextScale;
+  return useWindowDimensions().fontScale * use(ExtraTextScale);
 }
 
 /** True when side-by-side text should stack instead. */

@@ -3,12 +3,14 @@ import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 
 import { phone } from '@/config/phone';
+import { ExtraTextScale } from '@/hooks/useTextScale';
 import { cloud, provideOutside, type Outside } from '@/services/outside';
 import { adoptUser } from '@/services/session';
 import { loadStoredState } from '@/services/storage/storedState';
 
 import { App } from '../../App';
 import { browser } from './browser/device';
+import { useTextScaleSwitch } from './browser/look';
 import { isWideBrowser, PhoneFrame } from './browser/PhoneFrame';
 import { isBrowser, openEmulators } from './emulators';
 import { SmsPeek } from './SmsPeek';
@@ -29,6 +31,7 @@ async function signInWith(token: string): Promise<void> {
 }
 
 export function DevApp() {
+  const textScale = useTextScaleSwitch();
   const [isWaiting, setIsWaiting] = useState(leftToken !== null);
   useEffect(() => {
     if (leftToken) void signInWith(leftToken).then(() => setIsWaiting(false));
@@ -37,7 +40,9 @@ export function DevApp() {
   if (isWaiting) return null;
   const app = (
     <View style={{ flex: 1 }}>
-      <App outside={outside} />
+      <ExtraTextScale value={textScale}>
+        <App outside={outside} />
+      </ExtraTextScale>
       <SmsPeek />
     </View>
   );

@@ -1,10 +1,10 @@
-import { Children, type ReactNode } from 'react';
+import { Children, use, type ReactNode } from 'react';
 import { Text, type TextProps, type TextStyle } from 'react-native';
 
 import { splitByScript, type ScriptRun } from '@domain/core/scripts';
 
 import { useFont } from '@/hooks/useFont';
-import { device } from '@/services/outside';
+import { ExtraTextScale } from '@/hooks/useTextScale';
 import type { ColorName } from '@/theme/colors';
 import { leadingOf, textStyles, type TextVariant } from '@/theme/textStyles';
 import { typefaces, type Face } from '@/theme/typefaces';
@@ -53,7 +53,7 @@ export function AppText(props: AppTextProps) {
   const narrowing = script === 'tamil' && look.face === 'heading' ? TAMIL_HEADING : 1;
   const fontSize = (size ?? look.size) * narrowing;
   const limit = maxScale ?? look.maxScale;
-  const scale = Math.min(device().extraTextScale, limit);
+  const scale = Math.min(use(ExtraTextScale), limit);
   const own: TextStyle = {
     color: useColors()[color],
     fontFamily: useFont(typefaces[script][look.face]),

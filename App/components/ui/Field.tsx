@@ -1,11 +1,11 @@
-import { useState, type Ref } from 'react';
+import { use, useState, type Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import MaskInput, { type Mask } from 'react-native-mask-input';
 
 import { splitByScript } from '@domain/core/scripts';
 
 import { useFont } from '@/hooks/useFont';
-import { device } from '@/services/outside';
+import { ExtraTextScale } from '@/hooks/useTextScale';
 import { corners, gaps } from '@/theme/metrics';
 import { typefaces } from '@/theme/typefaces';
 import { useColors } from '@/theme/useColors';
@@ -36,7 +36,7 @@ export function Field(props: FieldProps) {
   const script = splitByScript(input.value || input.placeholder || '')[0]?.script ?? 'latin';
   const fontFamily = useFont(typefaces[script][large ? 'strong' : 'regular']);
   const [size, maxScale] = large ? [24, 1.4] : [16, 2];
-  const fontSize = size * Math.min(device().extraTextScale, maxScale);
+  const fontSize = size * Math.min(use(ExtraTextScale), maxScale);
   const edge = error ? colors.bad : isFocused ? colors.brand : colors.fieldLine;
   const note = error || hint;
 

@@ -69,6 +69,4 @@ export interface Device {
   shrinkImage(uri: string, maxSide: number): Promise<string>;
   /** Open for as long as it is mounted. */
   DatePicker: ComponentType<DatePickerProps>;
-  /** On top of the system's own font scaling, so 1 on a phone. */
-  extraTextScale: number;
 }

@@ -28,6 +28,4 @@ export const browser: Device = {
     canvas.getContext('2d')?.drawImage(picture, 0, 0, canvas.width, canvas.height);
     return URL.createObjectURL(await canvas.convertToBlob({ type: 'image/jpeg', quality: 0.8 }));
   },
-  // A browser has no system font scale to follow.
-  extraTextScale: Number(globalThis.localStorage?.getItem('dev/textScale') ?? 1),
 };
