@@ -9,5 +9,10 @@ export function useDates() {
   const language = useLanguage();
   const styled = (style: Intl.DateTimeFormatOptions) => (instant: number, zone?: string) =>
     formatInstant(instant, language, style, zone);
-  return { date: styled(date), time: styled(time), dateTime: styled({ ...date, ...time }) };
+  return {
+    date: styled(date),
+    shortDate: styled({ ...date, month: 'short' }),
+    time: styled(time),
+    dateTime: styled({ ...date, ...time }),
+  };
 }

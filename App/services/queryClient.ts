@@ -15,6 +15,8 @@ export const queryClient = new QueryClient({
 });
 
 export function refreshQueriesOnReturn(): void {
-  useConnection.subscribe((connection) => onlineManager.setOnline(isOnline(connection)));
+  onlineManager.setEventListener((setOnline) =>
+    useConnection.subscribe((connection) => setOnline(isOnline(connection))),
+  );
   AppState.addEventListener('change', (state) => focusManager.setFocused(state === 'active'));
 }
