@@ -9,6 +9,7 @@ import { receipts } from '@domain/receipts/receipt';
 
 import { withoutSignature } from '../../../dev/fakes/gateway/webhooks';
 import { docRef, getRow, updateRow } from '../../../functions/src/core/documents';
+import { GuardedBatch } from '../../../functions/src/features/giving/guardedBatch';
 import { drain } from '../../../functions/src/features/giving/settlement/drain';
 import { resolvePayment } from '../../../functions/src/features/giving/settlement/held';
 import { receiveWebhook } from '../../../functions/src/features/giving/settlement/webhook';
@@ -142,6 +143,15 @@ it('sets aside a payment that cannot be settled, and it blocks no other', async 
 });
 
 describe('the sweep', () => {
+  it('receipts a payment whose instance died after marking it paid', async () => {
+    const payment = await start();
+    jest.spyOn(GuardedBatch.prototype, 'find').mockRejectedValueOnce(new Error('died'));
+    await expect(pay(payment)).rejects.toThrow('died');
+    expect((await stored(payment)).settlement).toBe('due');
+    await sweep();
+    expect(await receiptsOf(payment)).toHaveLength(1);
+  });
+
   it('finds a payment whose webhook never came, and does not expire it', async () => {
     const payment = await start();
     gateway.attempt(payment.orderId, 'paid');
