@@ -2,25 +2,13 @@ import { buffer } from 'node:stream/consumers';
 
 import PDFDocument from 'pdfkit';
 
+import { lampShapes } from '@domain/look/lamp';
+import { schemes } from '@domain/look/palettes';
+
 import { columns, gap, rule, stack } from './blocks';
 import { type Block, text, type TextStyle } from './typesetting';
 
-export const colors = {
-  page: '#FBF4E8',
-  tint: '#FCEBC8',
-  line: '#EBDDC6',
-  ink: '#24160E',
-  inkSoft: '#6A5443',
-  brand: '#8F3410',
-  saffron: '#F5B13A',
-  heroFrom: '#A8420F',
-  heroTo: '#741C1C',
-  onHero: '#FFF8EC',
-  good: '#1C6638',
-  goodTint: '#E1F2E4',
-  bad: '#AC221C',
-  badTint: '#FCE6E2',
-};
+export const colors = schemes.light;
 
 export const type = {
   heading: { size: 15, weight: 'heading', color: colors.brand },
@@ -35,11 +23,8 @@ const LAMP = 64;
 
 function drawLamp(pdf: PDFKit.PDFDocument, x: number, y: number): void {
   pdf.save().translate(x, y);
-  pdf.save().fillOpacity(0.14).circle(32, 32, 34).fill(colors.saffron).restore();
-  pdf.path('M32 5C34 14 41 18 41 25A9 9 0 0 1 23 25C23 18 30 14 32 5Z').fill(colors.saffron);
-  pdf.path('M32 18C33 22 36 24 36 27.5A4 4 0 0 1 28 27.5C28 24 31 22 32 18Z').fill(colors.onHero);
-  pdf.path('M8 35Q32 41 56 35C53 47 43 52 32 52C21 52 11 47 8 35Z').fill(colors.onHero);
-  pdf.roundedRect(23, 54, 18, 3.5, 1.75).fill(colors.saffron);
+  pdf.scale(LAMP / 100);
+  for (const { d, fill } of lampShapes) pdf.path(d).fill(fill);
   pdf.restore();
 }
 
