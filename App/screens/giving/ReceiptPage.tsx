@@ -11,17 +11,18 @@ import { ReceiptCard } from './ReceiptCard';
 
 interface ReceiptPageProps extends Pick<PageFrameProps, 'actions' | 'testID'> {
   receipt: Receipt;
-  /** Above the receipt. */
-  children?: ReactNode;
+  above?: ReactNode;
+  below?: ReactNode;
 }
 
-export function ReceiptPage({ receipt, children, ...frame }: ReceiptPageProps) {
+export function ReceiptPage({ receipt, above, below, ...frame }: ReceiptPageProps) {
   const pdf = usePdf({ receiptId: receipt.id });
   return (
     <Page footer={<PdfButton pdf={pdf} use="share" />} {...frame}>
-      {children}
+      {above}
       <ReceiptCard receipt={receipt} />
       <PdfButton pdf={pdf} use="print" />
+      {below}
     </Page>
   );
 }

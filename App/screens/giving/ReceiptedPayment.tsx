@@ -4,6 +4,7 @@ import { formatRupees } from '@domain/money/amount';
 import type { Checked } from '@domain/payments/calls';
 import type { Receipt } from '@domain/receipts/receipt';
 
+import { PushOffer } from '@/components/common/PushOffer';
 import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
@@ -74,6 +75,8 @@ export function ReceiptedPayment(props: Checked & { outcome: 'paid' | 'refunded'
     </>
   );
 
+  const offer = outcome === 'paid' && <PushOffer />;
+
   const [first] = receipts;
   if (first && receipts.length === 1) {
     return (
@@ -81,9 +84,9 @@ export function ReceiptedPayment(props: Checked & { outcome: 'paid' | 'refunded'
         receipt={first}
         actions={<Button kind="outline" compact {...done} />}
         testID={testID}
-      >
-        {news}
-      </ReceiptPage>
+        above={news}
+        below={offer}
+      />
     );
   }
   return (
@@ -95,6 +98,7 @@ export function ReceiptedPayment(props: Checked & { outcome: 'paid' | 'refunded'
           <ReceiptStub key={receipt.id} receipt={receipt} onPress={() => toReceipt(receipt.id)} />
         ))}
       </Stack>
+      {offer}
     </Page>
   );
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { formatRupees } from '@domain/money/amount';
 import type { Payment, PaymentOutcome } from '@domain/payments/payment';
 
+import { PushOffer } from '@/components/common/PushOffer';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -120,6 +121,7 @@ export function UnreceiptedPayment(props: UnreceiptedProps) {
       <ErrorNotice error={reopening.error} />
       <Progress {...props} />
       <GiftCard payment={payment} />
+      {outcome === 'processing' && <PushOffer />}
       {outcome === 'unpaid' && (
         <Button kind="ghost" label={t('payment.change')} disabled={disabled} onPress={backToForm} />
       )}
