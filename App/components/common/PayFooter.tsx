@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { NAME_MAX } from '@domain/account/user';
 import { formatRupees } from '@domain/money/amount';
 import { outcomeOf } from '@domain/payments/payment';
 
@@ -35,6 +36,8 @@ interface PayFooterProps {
   checkout: Checkout;
   /** Undefined while what is typed is no amount. */
   amountPaise: number | undefined;
+  /** Said again here, since its field is below the fold and a family shares the phone. */
+  donorName?: string;
   disabled?: boolean;
   hasUnsavedWork?: boolean;
   onPay: () => void;
@@ -42,7 +45,7 @@ interface PayFooterProps {
 
 /** The foot of a form that ends in a payment, with the questions that paying or leaving may raise. */
 export function PayFooter(props: PayFooterProps) {
-  const { checkout, amountPaise, disabled, hasUnsavedWork = false, onPay } = props;
+  const { checkout, amountPaise, donorName, disabled, hasUnsavedWork = false, onPay } = props;
   const { t } = useTranslation('giving');
   const navigation = useNavigation();
   const errorText = useErrorText();
@@ -50,7 +53,9 @@ export function PayFooter(props: PayFooterProps) {
   const isSignedIn = useUserId() !== null;
   const { error } = checkout;
   const failure = isUnreachable(error) ? t('pay.notStarted') : error ? errorText(error) : undefined;
-  const note = isOnline ? failure : t('pay.offline');
+  const obstacle = isOnline ? failure : t('pay.offline');
+  const name = donorName?.trim().slice(0, NAME_MAX);
+  const note = obstacle ?? (name && t('pay.receiptFor', { name }));
   const label = amountPaise
     ? t('pay.amount', { amount: formatRupees(amountPaise) })
     : t('pay.plain');
@@ -59,9 +64,10 @@ export function PayFooter(props: PayFooterProps) {
     <>
       {note ? (
         <AppText
-          role="alert"
+          role={obstacle ? 'alert' : undefined}
+          aria-live={obstacle ? 'polite' : 'off'}
           variant="label"
-          color={isOnline ? 'bad' : 'inkSoft'}
+          color={isOnline && failure ? 'bad' : 'inkSoft'}
           align="center"
           maxScale={1.4}
           testID="pay-note"

@@ -1,4 +1,4 @@
-import { useQueryClient } from '@tanstack/react-query';
+import { skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { givingCalls } from '@domain/payments/calls';
@@ -11,6 +11,7 @@ import { pagesOf } from '@/services/firebase/pages';
 import {
   readGivingSummary,
   readHistory,
+  readLaterTry,
   watchLatest,
   type HistoryFilter,
 } from '@/services/giving/history';
@@ -64,6 +65,16 @@ export function useHistory(userId: string, filter: HistoryFilter): PagedRows<Pay
   });
   useLateResults(userId, list.data);
   return list;
+}
+
+/** "Payment failed" is often opened from its push only after the next try has gone through. */
+export function useLaterTry(payment: Payment) {
+  const { id, userId } = payment;
+  return useQuery({
+    queryKey: [...givingKeys.history(userId), 'after', id],
+    queryFn: userId && !isUndecided(payment) ? () => readLaterTry(userId, payment) : skipToken,
+    gcTime: 0,
+  });
 }
 
 export const useGivingSummary = (userId: string) =>

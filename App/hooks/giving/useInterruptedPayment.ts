@@ -8,7 +8,8 @@ export function useInterruptedPayment(): void {
   const navigation = useNavigation();
   useEffect(() => {
     const { paymentId } = useAwaitedPayment.getState();
-    const wasOpenedByLink = navigation.getState()?.index !== 0;
+    // The root has no state until a link or a tap gives it one.
+    const wasOpenedByLink = (navigation.getState()?.routes.length ?? 1) > 1;
     if (paymentId && !wasOpenedByLink) navigation.navigate('Payment', { paymentId });
   }, [navigation]);
 }

@@ -64,7 +64,8 @@ export function DonateForm({ place, categories, earlier, retryOf, onRefused }: D
     },
   });
   const { control, formState, handleSubmit, setValue } = form;
-  const amountPaise = typedAmountSchema.safeParse(useWatch({ control, name: 'amount' })).data;
+  const [typedAmount, donorName] = useWatch({ control, name: ['amount', 'donor.name'] });
+  const amountPaise = typedAmountSchema.safeParse(typedAmount).data;
 
   useEffect(() => {
     if (checkout.error) onRefused();
@@ -81,6 +82,7 @@ export function DonateForm({ place, categories, earlier, retryOf, onRefused }: D
           <PayFooter
             checkout={checkout}
             amountPaise={amountPaise}
+            donorName={donorName}
             hasUnsavedWork={formState.isDirty}
             onPay={handleSubmit(({ amount, ...gift }) =>
               checkout.pay({ ...gift, placeId: place.id, amountPaise: amount }),
@@ -93,7 +95,7 @@ export function DonateForm({ place, categories, earlier, retryOf, onRefused }: D
           bringIntoView={() => scroller.current?.scrollTo({ y: 0, animated: false })}
         />
         <Stack gap="sm">
-          <AmountField control={control} name="amount" />
+          <AmountField control={control} name="amount" hint={t('donate.range')} />
           <CustomaryAmounts
             value={amountPaise}
             onChange={(paise) => setValue('amount', asTyped(paise), { shouldValidate: true })}

@@ -14,6 +14,7 @@ import { ErrorNotice, Notice } from '@/components/ui/Notice';
 import { Page } from '@/components/ui/Page';
 import { Stack } from '@/components/ui/Stack';
 import { Loading } from '@/components/ui/States';
+import { useLaterTry } from '@/hooks/giving/useHistory';
 import { useCheckoutReopening, type PaymentResult } from '@/hooks/giving/usePaymentResult';
 import { useDates } from '@/hooks/useDates';
 import { useIsOnline } from '@/state/connectionStore';
@@ -81,7 +82,9 @@ function Progress({ payment, outcome, result }: UnreceiptedProps) {
 export function UnreceiptedPayment(props: UnreceiptedProps) {
   const { payment, outcome, result } = props;
   const { t } = useTranslation(['giving', 'common']);
-  const { toHistory, backToForm } = useWaysOn(payment);
+  const { toHistory, toPayment, backToForm } = useWaysOn(payment);
+  const { data: later, isLoading: isSeekingLater } = useLaterTry(payment);
+  const { dateTime } = useDates();
   const reopening = useCheckoutReopening(payment);
   const disabled = !useIsOnline();
   const { icon, tone } = outcomeLooks[outcome];
@@ -95,7 +98,15 @@ export function UnreceiptedPayment(props: UnreceiptedProps) {
     );
   }
 
-  const tryAgain = { label: t('common:retry'), onPress: backToForm, disabled, testID: 'try-again' };
+  const tryAgain = later
+    ? { label: t('same.show'), onPress: () => toPayment(later.id), testID: 'later-try' }
+    : {
+        label: t('common:retry'),
+        onPress: backToForm,
+        disabled,
+        busy: isSeekingLater,
+        testID: 'try-again',
+      };
   const mainStep = {
     unpaid: { label: t('payment.resume'), onPress: reopening.mutate, disabled, testID: 'resume' },
     processing: { label: t('payment.toHistory'), onPress: toHistory, kind: 'outline' as const },
@@ -120,6 +131,9 @@ export function UnreceiptedPayment(props: UnreceiptedProps) {
       </Stack>
       <ErrorNotice error={reopening.error} />
       <Progress {...props} />
+      {later && (
+        <Notice tone="good" text={t('payment.madeLater', { when: dateTime(later.datedAt) })} />
+      )}
       <GiftCard payment={payment} />
       {outcome === 'processing' && <PushOffer />}
       {outcome === 'unpaid' && (

@@ -14,6 +14,7 @@ export function useWaysOn({ id: retryPaymentId, kind, placeId, shares }: Payment
     toHistory: () => toDaan('donations'),
     finish: () => toDaan(kind === 'pledge' ? 'pledges' : 'donations'),
     toReceipt: (receiptId: string) => navigation.navigate('Receipt', { receiptId }),
+    toPayment: (paymentId: string) => navigation.setParams({ paymentId }),
     backToForm: () =>
       kind === 'pledge'
         ? navigation.replace('PledgePayment', { placeId, pledgeIds, retryPaymentId })
