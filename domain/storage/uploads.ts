@@ -32,8 +32,8 @@ export type LoosePicture = z.infer<typeof loosePictures.schema>;
 export const notAPicture = (): Refusal =>
   new Refusal('invalid-argument', 'admin:error.notAPicture');
 
-export const pictureTooLarge = (): Refusal =>
+export const pictureTooLarge = (megapixels = MAX_UPLOAD_MEGAPIXELS): Refusal =>
   new Refusal('invalid-argument', 'admin:error.pictureTooLarge', {
     megabytes: MAX_UPLOAD_MEGABYTES,
-    megapixels: MAX_UPLOAD_MEGAPIXELS,
+    megapixels,
   });

@@ -53,6 +53,7 @@ test.each([
 
 test.each([
   [clean.replace('302001', '30201'), 'line 2: pincode "30201" is not an Indian pincode'],
+  [clean.replace('302001', '3.020E+05'), 'pincode "3.020E+05" is not an Indian pincode'],
   [clean.replace('364270', '111001'), 'line 3: pincode 111001 is unknown'],
   [clean.replace('dharmshala', 'hotel'), 'line 3: type "hotel" is not one of mandir'],
   [clean.replace('digambar', ''), 'line 2: a mandir needs its sect'],

@@ -55,8 +55,10 @@ const columnsSchema = z.object({
   sect: wordCell(sects).optional(),
   address: detailCell('addressText'),
   city: detailCell('city'),
-  // A spreadsheet takes a pincode for a number, and may give it decimals.
-  pincode: cellOf('an Indian pincode', (typed) => readPincode(typed.replace(/[.,]0{1,2}$/, ''))),
+  // A spreadsheet takes a pincode for a number, and may add decimals or, losing digits, an exponent.
+  pincode: cellOf('an Indian pincode', (typed) =>
+    readPincode(/^([\d\s,-]+?)([.,]0{1,2})?$/.exec(typed)?.[1] ?? ''),
+  ),
   lat: degreesCell,
   lon: degreesCell,
   description: detailCell('description').optional(),

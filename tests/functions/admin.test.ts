@@ -13,6 +13,7 @@ import { getRow, setRow, setRows } from '../../functions/src/core/documents';
 import { testBackend } from '../support/backend';
 import { makeAdmin, makeTrust, makeUser } from '../support/makers';
 import { operate } from '../support/operator';
+import { outcome } from '../support/outcomes';
 
 const { context, call, dump, reset } = testBackend();
 const { db, clock } = context;
@@ -32,11 +33,6 @@ const change = (action, input, uid = editor.id) =>
   call(adminCalls, action, { placeId: place.id, ...input }, uid);
 const editPage = (changes, uid) =>
   change('editPage', { details: { ...typedDetailsOf(place), ...changes } }, uid);
-const refusalOf = (attempt) =>
-  attempt.then(
-    () => 'allowed',
-    (error) => error.reason,
-  );
 const content = async () =>
   Object.entries(await dump()).filter(([path]) => !path.startsWith('rateLimits/'));
 
@@ -62,9 +58,9 @@ describe('access', () => {
     const before = await dump();
 
     for (const [action, input] of Object.entries(everyAction())) {
-      expect(await refusalOf(change(action, input, null))).toBe('common:error.signInNeeded');
+      expect(await outcome(change(action, input, null))).toBe('signInNeeded');
       for (const { id } of [devotee, otherAdmin, editor]) {
-        expect(await refusalOf(change(action, input, id))).toBe('common:error.notAllowed');
+        expect(await outcome(change(action, input, id))).toBe('notAllowed');
       }
     }
     expect(await dump()).toEqual(before);
@@ -81,7 +77,7 @@ describe('access', () => {
     const before = await content();
 
     for (const [action, input] of Object.entries(everyAction()).filter(([, { id }]) => id)) {
-      expect(await refusalOf(change(action, input))).toBe('common:error.notAllowed');
+      expect(await outcome(change(action, input))).toBe('notAllowed');
     }
     expect(await content()).toEqual(before);
   });
@@ -91,7 +87,7 @@ describe('access', () => {
     await change('savePost', { id: 'row', draft: notice });
     expect(await getRow(db, posts, 'row')).toMatchObject({ visible: false });
     for (const action of ['editPage', 'chooseHeaderPhoto', 'addFacility', 'saveCategory']) {
-      expect(await refusalOf(change(action, everyAction()[action]))).toBe('admin:error.suspended');
+      expect(await outcome(change(action, everyAction()[action]))).toBe('suspended');
     }
   });
 });
@@ -108,14 +104,12 @@ describe('the page', () => {
   test('an editor changes all but the name', async () => {
     await editPage({ description: 'Built in 1890.' });
     expect(await getRow(db, places, place.id)).toEqual({ ...place, description: 'Built in 1890.' });
-    expect(await refusalOf(editPage({ name: 'Naya Mandir' }))).toBe('admin:error.ownerRenames');
+    expect(await outcome(editPage({ name: 'Naya Mandir' }))).toBe('ownerRenames');
   });
 
   test("not even an owner sets what is the operator's", async () => {
     for (const field of ['status', 'acceptsDonations', 'is80G', 'reg80GText', 'gatewayVendorId']) {
-      expect(await refusalOf(editPage({ [field]: true }, owner.id))).toBe(
-        'common:error.badRequest',
-      );
+      expect(await outcome(editPage({ [field]: true }, owner.id))).toBe('badRequest');
     }
   });
 });
@@ -152,7 +146,7 @@ describe('a post', () => {
       [{ endsAt: startsAt - HOUR }, 'eventEnd'],
       [{ startsAt: 9e15 }, 'eventDate'],
     ]) {
-      expect(await refusalOf(save({ ...event, ...changes }))).toBe(`admin:error.${reason}`);
+      expect(await outcome(save({ ...event, ...changes }))).toBe(reason);
     }
   });
 });
@@ -166,7 +160,7 @@ test('a category is added, renamed and closed, but not listed twice', async () =
     active: false,
   });
   const twin = change('saveCategory', { ...category, id: 'twin', name: 'bhojan' });
-  expect(await refusalOf(twin)).toBe('admin:error.alreadyListed');
+  expect(await outcome(twin)).toBe('alreadyListed');
 });
 
 test('facilities stop at what one page shows', async () => {
@@ -176,8 +170,8 @@ test('facilities stop at what one page shows', async () => {
     label: `Hall ${n}`,
   }));
   await setRows(db, facilities, listed);
-  const add = () => refusalOf(change('addFacility', { id: 'row', label: 'Parking' }));
-  expect(await add()).toBe('admin:error.listFull');
+  const add = () => outcome(change('addFacility', { id: 'row', label: 'Parking' }));
+  expect(await add()).toBe('listFull');
   await change('removeFacility', { id: 'f0' });
-  expect(await add()).toBe('allowed');
+  expect(await add()).toBe('ok');
 });

@@ -1,4 +1,4 @@
-import { afterAll, beforeEach, describe, expect, jest, test } from '@jest/globals';
+import { afterAll, beforeEach, describe, expect, test } from '@jest/globals';
 import { decode } from 'blurhash';
 import sharp from 'sharp';
 
@@ -73,6 +73,11 @@ describe('an upload', () => {
     ['half a JPEG', async () => (await phonePhoto()).subarray(0, 9000), 'notAPicture'],
     ['too many bytes', () => Buffer.alloc(MAX_UPLOAD_MEGABYTES * 2 ** 20 + 1), 'pictureTooLarge'],
     ['too many pixels', () => blankPicture(4000, 3300).jpeg().toBuffer(), 'pictureTooLarge'],
+    [
+      'a large progressive JPEG',
+      () => blankPicture(2600, 2000).jpeg({ progressive: true }).toBuffer(),
+      'pictureTooLarge',
+    ],
     ['an endless strip', () => blankPicture(50_000, 2).png().toBuffer(), 'pictureTooLarge'],
   ])('of %s is refused, and leaves nothing', async (_, bytes, reason) => {
     await expect(upload(bytes())).rejects.toMatchObject({ reason: `admin:error.${reason}` });

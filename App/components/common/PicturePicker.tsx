@@ -12,15 +12,21 @@ import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Inline, Stack } from '@/components/ui/Stack';
 import { useChosenPictures, usePictureUpload, type UploadOrder } from '@/hooks/usePictureUpload';
 import { corners, gaps } from '@/theme/metrics';
+import { useColors } from '@/theme/useColors';
 
 function Upload({ uri, order, onGone }: { uri: string; order: UploadOrder; onGone: () => void }) {
   const { t } = useTranslation(['admin', 'common']);
   const { fraction, error, retry } = usePictureUpload(uri, order, onGone);
+  const backgroundColor = useColors().tint;
   const progress = t('picture.sending', { percent: Math.round(fraction * 100) });
   return (
     <Card style={styles.upload} testID={error ? 'upload-failed' : 'upload'}>
       <Inline>
-        <Image source={uri} accessibilityLabel={t('picture.chosen')} style={styles.thumbnail} />
+        <Image
+          source={uri}
+          accessibilityLabel={t('picture.chosen')}
+          style={[styles.thumbnail, { backgroundColor }]}
+        />
         <Stack gap="xs" fill>
           <AppText variant="label" maxScale={1.4} color={error ? 'bad' : 'ink'}>
             {error ? t('picture.failed') : progress}

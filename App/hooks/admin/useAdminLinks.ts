@@ -1,8 +1,8 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { z } from 'zod';
 
-import { MINUTE } from '@domain/core/time';
 import { trustAdminSchema } from '@domain/places/trustAdmin';
 
 import { readLinks, watchLinks } from '@/services/admin/trustAdmin';
@@ -21,20 +21,23 @@ const copy = defineOfflineCopy({
 
 const keyOf = (userId: string | null) => [ACCOUNT, userId, 'adminLinks'];
 
-/** The trusts that the user looks after. It listens, so that a removed link goes at once. */
+/** The trusts that the user looks after, read whenever the screen comes to the front. */
 export function useAdminLinks() {
   const userId = useUserId();
   const client = useQueryClient();
-  useEffect(() => {
-    if (userId) return watchLinks(userId, (links) => client.setQueryData(keyOf(userId), links));
-  }, [client, userId]);
-
-  // A listener stays silent when the server is out of reach; this read says so.
-  return useKeptQuery({
+  const links = useKeptQuery({
     queryKey: keyOf(userId),
     queryFn: async () => (userId ? readLinks(userId) : []),
     copy,
-    staleTime: MINUTE,
-    enabled: userId !== null,
+    enabled: useIsFocused() && userId !== null,
   });
+
+  // An admin's links are also listened to, so that a removed one goes at once.
+  const isAdmin = Boolean(links.data?.length);
+  useEffect(() => {
+    if (!userId || !isAdmin) return;
+    return watchLinks(userId, (latest) => client.setQueryData(keyOf(userId), latest));
+  }, [client, userId, isAdmin]);
+
+  return links;
 }

@@ -39,6 +39,7 @@ function DetailsForm({ place, isOwner }: { place: Place; isOwner: boolean }) {
       onSave={handleSubmit((details) => saving.mutate({ placeId: place.id, details }))}
       saving={saving}
       isDirty={Object.keys(formState.dirtyFields).length > 0}
+      fault={formState.errors.sect}
       done={saving.isSuccess && t('common:saved')}
     >
       <FormField

@@ -6,6 +6,8 @@ import type { PostDraft } from '@domain/admin/postDraft';
 import { HOUR, INDIA_ZONE } from '@domain/core/time';
 import { instantAt, wallClock } from '@domain/panchang/zone';
 
+import { Button } from '@/components/ui/Button';
+
 import { Labelled } from './Labelled';
 import { MomentPicker } from './MomentPicker';
 
@@ -30,13 +32,22 @@ export function EventTimes({ control }: { control: Control<PostDraft> }) {
       </Labelled>
       <Labelled label={t('posts.ends')} error={end.fieldState.error}>
         <MomentPicker
-          optional
           label={t('posts.ends')}
           value={end.field.value}
           suggested={(start.field.value ?? suggested) + 2 * HOUR}
           onChange={end.field.onChange}
           testID="ends"
         />
+        {end.field.value !== null && (
+          <Button
+            compact
+            kind="ghost"
+            icon="close"
+            label={t('posts.noEnd')}
+            onPress={() => end.field.onChange(null)}
+            style={{ alignSelf: 'flex-start' }}
+          />
+        )}
       </Labelled>
     </>
   );

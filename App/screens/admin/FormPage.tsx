@@ -1,4 +1,5 @@
 import { useEffect, useRef, type ReactNode } from 'react';
+import type { FieldError } from 'react-hook-form';
 import type { ScrollView } from 'react-native';
 
 import { LeaveGuard } from '@/components/common/LeaveGuard';
@@ -13,18 +14,20 @@ interface FormPageProps {
   onSave: () => void;
   saving: { isPending: boolean; error: unknown };
   isDirty: boolean;
+  /** Of a control near the top that, unlike a text field, cannot take the focus to show it. */
+  fault?: FieldError;
   /** What to say on leaving, once the work is done. */
   done: string | false;
   children: ReactNode;
 }
 
 export function FormPage(props: FormPageProps) {
-  const { title, saveLabel, onSave, saving, isDirty, done, children } = props;
+  const { title, saveLabel, onSave, saving, isDirty, fault, done, children } = props;
   const scroller = useRef<ScrollView>(null);
   useLeaveOnceDone(done);
   useEffect(() => {
-    if (saving.error) scroller.current?.scrollTo({ y: 0, animated: false });
-  }, [saving.error]);
+    if (saving.error || fault) scroller.current?.scrollTo({ y: 0, animated: false });
+  }, [saving.error, fault]);
 
   return (
     <Page

@@ -6,7 +6,6 @@ import { civilDay, dateParts } from '@domain/panchang/civilDay';
 import { instantAt, wallClock } from '@domain/panchang/zone';
 
 import { Button } from '@/components/ui/Button';
-import { IconButton } from '@/components/ui/IconButton';
 import { Inline } from '@/components/ui/Stack';
 import { useDates } from '@/hooks/useDates';
 import { device } from '@/services/outside';
@@ -29,14 +28,13 @@ interface MomentPickerProps {
   value: number | null;
   /** Where the picker opens while there is no value. */
   suggested: number;
-  optional?: boolean;
-  onChange: (value: number | null) => void;
+  onChange: (value: number) => void;
   testID: string;
 }
 
 export function MomentPicker(props: MomentPickerProps) {
-  const { label, value, suggested, optional, onChange, testID } = props;
-  const { t } = useTranslation(['admin', 'common']);
+  const { label, value, suggested, onChange, testID } = props;
+  const { t } = useTranslation('admin');
   const dates = useDates();
   const [picking, setPicking] = useState<'date' | 'time'>();
   const { DatePicker } = device();
@@ -59,13 +57,6 @@ export function MomentPicker(props: MomentPickerProps) {
       <Inline wrap gap="xs">
         {part('date', value === null ? t('posts.chooseDate') : dates.date(value))}
         {value !== null && part('time', dates.time(value))}
-        {value !== null && optional && (
-          <IconButton
-            icon="close"
-            label={`${label}: ${t('common:remove')}`}
-            onPress={() => onChange(null)}
-          />
-        )}
       </Inline>
       {picking && (
         <DatePicker

@@ -35,6 +35,7 @@ export function PostForm({ placeId, post }: { placeId: string; post?: Post }) {
       onSave={handleSubmit((draft) => saving.mutate({ placeId, id, draft }))}
       saving={saving}
       isDirty={formState.isDirty}
+      fault={formState.errors.startsAt ?? formState.errors.endsAt}
       done={(saving.isSuccess && t('common:saved')) || (removing.isSuccess && t('removed'))}
     >
       <ChipGroup

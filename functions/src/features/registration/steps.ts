@@ -19,6 +19,7 @@ export interface FormState {
   faults: Faults;
   /** What went wrong, where no one field is to blame. */
   failure?: MessageKey;
+  isCodeResent?: boolean;
 }
 
 const controlsSchema = z.object({
@@ -61,7 +62,7 @@ export async function submitForm(
     if (action === 'send') {
       const { mobile } = application;
       await sendCode(context, { mobile, language, purpose: 'registration' }, { address });
-      return { ...same, step: 'code' };
+      return { ...same, step: 'code', isCodeResent: step === 'code' };
     }
     await register(context, { application, code: parseInput(codeSchema, code), language, address });
     return { ...same, step: 'sent' };

@@ -12,6 +12,8 @@ import {
 const SKETCH_SIDE = 24;
 /** Shrinking holds many whole rows at once, so a very wide picture costs more than its pixels. */
 const MAX_SIDE = 10_000;
+/** A progressive picture cannot be read row by row, and takes up to 8 bytes a pixel. */
+const MAX_PROGRESSIVE_MEGAPIXELS = 5;
 
 // Strangers' bytes reach only these three decoders, and none is kept in memory afterwards.
 sharp.block({ operation: ['VipsForeignLoad'] });
@@ -34,11 +36,12 @@ async function blurhashOf(jpeg: Buffer): Promise<string> {
 export async function cleanPicture(
   sent: Uint8Array,
 ): Promise<Omit<Picture, 'storageKey'> & { bytes: Buffer }> {
-  const { width, height } = await sharp(sent, { limitInputPixels: false })
+  const { width, height, isProgressive } = await sharp(sent, { limitInputPixels: false })
     .metadata()
     .catch(refuseUnreadable);
-  if (width * height > MAX_UPLOAD_MEGAPIXELS * 1e6 || Math.max(width, height) > MAX_SIDE) {
-    throw pictureTooLarge();
+  const megapixels = isProgressive ? MAX_PROGRESSIVE_MEGAPIXELS : MAX_UPLOAD_MEGAPIXELS;
+  if (width * height > megapixels * 1e6 || Math.max(width, height) > MAX_SIDE) {
+    throw pictureTooLarge(megapixels);
   }
 
   // Many phones write JPEGs that draw well but raise a warning.

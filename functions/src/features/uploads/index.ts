@@ -8,8 +8,8 @@ import { receivePicture } from './receivePicture';
 
 const upload: Endpoint = {
   cors: true,
-  // An instance has the memory to decode one picture at a time.
-  resources: { concurrency: 1 },
+  // One picture fits in 256 MB, but glibc keeps what each of libuv's four threads has freed.
+  resources: { concurrency: 1, memory: '512MiB' },
   async handle(context, request, response) {
     if (request.method !== 'POST') throw badRequest('method');
     const target = parseInput(uploadTargetSchema, request.query);

@@ -79,6 +79,7 @@ function codeView(state: FormState, wording: Wording) {
     subtitle: t('profile:signIn.sentTo', { mobile }),
     mainAction: 'confirm',
     failure: wordError(wording, state.failure),
+    resent: state.isCodeResent && t('profile:signIn.resent'),
     trustName: state.typed.name,
     carried: Object.entries(state.typed).map(([name, value]) => ({ name, value })),
     codeField: fieldView(state, wording, codeField(wording), true),

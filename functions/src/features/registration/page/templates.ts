@@ -59,6 +59,7 @@ const details = `{{>opening}}
   <button class="main" name="action" value="send">{{sendLabel}}</button>`;
 
 const code = `{{>opening}}
+  {{#resent}}<p class="notice good" role="status">{{.}}</p>{{/resent}}
   {{#carried}}<input type="hidden" name="{{name}}" value="{{value}}">{{/carried}}
   <section class="card"><h2>{{trustName}}</h2>{{#codeField}}{{>field}}{{/codeField}}</section>
   <div class="actions">
