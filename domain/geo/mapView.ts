@@ -71,7 +71,7 @@ export function cameraShowing(points: WorldPoint[], { width, height }: Size): Ca
   };
   const across = spanOf(points.map(({ x }) => x));
   const down = spanOf(points.map(({ y }) => y));
-  const scale = Math.min((width * 0.66) / across.length, (height * 0.74) / down.length);
+  const scale = Math.min((width * 0.58) / across.length, (height * 0.74) / down.length);
   const zoom = clampZoom(Math.min(CLOSEST_FIT_ZOOM, Math.log2(scale / TILE_SIZE)));
   return { x: across.middle, y: down.middle, zoom };
 }

@@ -139,7 +139,8 @@ export function readPincodeAreas(towns: SourceTown[]): PincodeArea[] {
 const thousandths = (degrees: number) => String(Math.round(degrees * 1000)).padStart(5, '0');
 
 function lineOfTown(areas: Group<PincodeArea>): string {
-  const [{ name, state, town }] = areas;
+  const [{ name, state }] = areas;
+  const town = areas.find((area) => area.town)?.town;
   const codes = areas.map(
     ({ pincode, lat, lon, approximate }) =>
       pincode.slice(3) + thousandths(lat) + thousandths(lon) + (approximate ? '~' : ''),

@@ -97,6 +97,6 @@ test('Home has the events within 30 days and 25 km, and asks for none when warm'
   await expect(page.getByTestId(/^post-island-/)).toHaveText(shown);
   await page.getByTestId('tab-Explore').click();
   await expect(page.getByTestId('no-places')).toBeVisible();
-  expect(asked.join()).toContain('%22places%22');
-  expect(asked.join()).not.toContain('%22posts%22');
+  expect(asked.join()).toContain('"places"');
+  expect(asked.join()).not.toContain('"posts"');
 });

@@ -138,7 +138,8 @@ export function postsOf(place: Place, serial: number, now: number, inFull: boole
   const midnight = startOfDay(now, { in: tz(INDIA_ZONE) }).getTime();
   return postKinds.flatMap((kind) => {
     const choices = wordsByType[place.type][kind];
-    return (inFull ? choices : [inTurn(choices, serial)]).map(([title, body], index) => {
+    return Array.from({ length: inFull ? choices.length : 1 }, (_, index) => {
+      const [title, body] = inTurn(choices, serial + index);
       const days = 2 + ((serial * 3 + index * 17) % 44);
       const startsAt = kind === 'event' ? midnight + days * DAY + (7 + (serial % 3)) * HOUR : null;
       const times = { startsAt, endsAt: startsAt && serial % 2 === 0 ? startsAt + 3 * HOUR : null };

@@ -65,6 +65,7 @@ export const MapGround = memo(function MapGround({ view, live, centre, pins }: M
     ...tile,
     paths: tilePaths(tile.zoom, tile.x, tile.y),
   }));
+  const boldness = view.zoom / 10;
   const middle = toScreen(view, centre);
   const rings = RINGS_KM.map((km) => ({ km, radius: km * pointsPerKm(view) }))
     .filter(({ radius }) => radius > PIN_SIZE && radius < 2 * height)
@@ -110,7 +111,7 @@ export const MapGround = memo(function MapGround({ view, live, centre, pins }: M
                     key={`${x}/${y}`}
                     d={paths[layer]}
                     transform={`translate(${left} ${top}) scale(${size / TILE_EXTENT})`}
-                    strokeWidth={((lineWidths[layer] ?? 0) * TILE_EXTENT) / size}
+                    strokeWidth={((lineWidths[layer] ?? 0) * boldness * TILE_EXTENT) / size}
                   />
                 ),
             )}

@@ -100,6 +100,7 @@ const styles = StyleSheet.create({
   pin: {
     ...centred,
     minWidth: PIN_SIZE,
+    paddingHorizontal: 3,
     height: PIN_SIZE,
     borderRadius: corners.pill,
     borderWidth: 2,

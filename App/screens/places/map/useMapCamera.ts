@@ -17,6 +17,8 @@ export function useMapCamera(start: Camera, { width, height }: Size) {
 
   const glideTo = useCallback(
     ({ x, y, zoom }: Camera) => {
+      const from = live.get();
+      if (from.x === x && from.y === y && from.zoom === zoom) return;
       const target = { x, y, zoom };
       live.set(
         withTiming(target, GLIDE, (hasArrived) => {
