@@ -55,7 +55,7 @@ test('checks 6 and 8: a long press selects within one trust, and ₹1,200 makes 
   await page.getByTestId('amount').fill('1,200');
   await expect(shareOf(page, dhara)).toHaveValue(/^1,?000$/);
   await expect(shareOf(page, bhojan)).toHaveValue('200');
-  await expect(page.getByTestId('receipt-count')).toContainText('2 receipts');
+  await expect(page.getByTestId('footer-note')).toContainText('2 receipts');
   await page.getByTestId('pay').click();
   await playCheckout(page, 'pay');
 
@@ -120,7 +120,7 @@ test('check 9: a failed payment changes no pledge, and is tried again with its e
   await shareOf(page, both[0]).fill('100');
   await expect(page.getByTestId('pay')).toBeDisabled();
   await page.getByRole('button', { name: 'Make the amount ₹600' }).click();
-  await expect(page.getByTestId('receipt-count')).toContainText('1 receipt.');
+  await expect(page.getByTestId('footer-note')).toContainText('1 receipt.');
   await page.getByTestId('pay').click();
   await playCheckout(page, 'fail');
 

@@ -75,9 +75,10 @@ test('the owner narrows the payments and exports them', async ({ page, app, serv
   ]);
   await app.open(`admin/${place.id}/payments`, { as: owner });
   await expect(page.getByTestId('received')).toHaveText('₹1,702');
-  await page.getByTestId('category-menu').click();
+  await page.getByTestId('category').click();
   await page.getByRole('radio', { name: 'Bhojan' }).click();
   await expect(page.getByTestId('received')).toHaveText('₹1,201');
+  await page.getByTestId('search').click();
   await page.getByTestId('search-name').fill('શાહ');
   await expect(page.getByTestId('received')).toHaveText('₹101');
   await expect(page.getByTestId('receipt-entry')).toHaveCount(1);
@@ -90,8 +91,8 @@ test('the owner narrows the payments and exports them', async ({ page, app, serv
   const [, ...lines] = (await readFile(await download.path(), 'utf8')).trim().split('\r\n');
   expect(lines).toEqual([expect.stringMatching(/હંસાબેન શાહ,ABCDE1234F,,Bhojan,101,.*"'=1\+1"$/)]);
 
-  await page.getByTestId('period-menu').click();
-  await page.getByTestId('period-chosen').click();
+  await page.getByTestId('period').click();
+  await page.getByTestId('period-choice-chosen').click();
   await page.getByTestId('lastDay').click();
   await page.getByTestId('date-picker').fill('2020-01-31');
   await page.getByTestId('date-picker-done').click();

@@ -102,7 +102,13 @@ export const scenes: Scene[] = [
   },
 
   owner('trust-pledges', pledgeBook, { see: 'see-disowned' }),
-  owner('trust-pledges-dates', pledgeBook, { tap: 'period-menu' }, { tap: 'period-chosen' }),
+  owner(
+    'trust-pledges-dates',
+    pledgeBook,
+    { tap: 'period' },
+    { tap: 'period-choice-chosen' },
+    { tap: 'search' },
+  ),
   owner('trust-pledge', pledgeBook, ...openDisowned),
   owner('trust-pledge-correct', pledgeBook, ...openDisowned, { tap: 'correct' }),
   owner(

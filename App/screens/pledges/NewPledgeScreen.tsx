@@ -5,6 +5,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { AmountField } from '@/components/common/AmountField';
+import { FooterNote } from '@/components/common/FooterNote';
 import { LeaveGuard } from '@/components/common/LeaveGuard';
 import { Button } from '@/components/ui/Button';
 import { FormField } from '@/components/ui/FormField';
@@ -18,7 +19,6 @@ import { flash } from '@/state/flashStore';
 import { useUserId } from '@/state/sessionStore';
 
 import { CategoryField } from './parts/CategoryField';
-import { FooterNote } from './parts/FooterNote';
 import { blankPledge, pledgeFormSchema } from './parts/pledgeForm';
 import { PledgeFormGate, type OpenTrust } from './parts/PledgeFormGate';
 

@@ -7,6 +7,7 @@ import type { Pledge } from '@domain/pledges/pledge';
 
 import { AmountField } from '@/components/common/AmountField';
 import { DonorFields } from '@/components/common/DonorFields';
+import { FooterNote } from '@/components/common/FooterNote';
 import { PayFooter } from '@/components/common/PayFooter';
 import { SignInPrompt } from '@/components/common/SignInPrompt';
 import { Page } from '@/components/ui/Page';
@@ -21,7 +22,6 @@ import type { ScreenProps } from '@/navigation/routes';
 import type { EarlierGift } from '@/services/giving/payments';
 import { useUserId } from '@/state/sessionStore';
 
-import { FooterNote } from './parts/FooterNote';
 import { SplitTable } from './payment/SplitTable';
 import { usePaymentForm } from './payment/usePaymentForm';
 
@@ -51,6 +51,12 @@ function PledgePaymentForm({ place, pledges, firstIds, earlier, checkout }: Form
       footer={
         <>
           {fault && !amountFault && <FooterNote text={errorText(fault)} />}
+          {!fault && (
+            <FooterNote
+              color="inkSoft"
+              text={t('payment.receipts', { count: draft.receiptCount })}
+            />
+          )}
           <PayFooter
             checkout={checkout}
             amountPaise={fault ? undefined : amountPaise}

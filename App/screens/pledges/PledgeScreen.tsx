@@ -10,6 +10,7 @@ import {
   type PledgeAllocation,
 } from '@domain/pledges/pledge';
 
+import { PushOffer } from '@/components/common/PushOffer';
 import { SignInPrompt } from '@/components/common/SignInPrompt';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
@@ -116,6 +117,7 @@ function PledgePage({ pledge, refetch }: { pledge: Pledge; refetch: () => unknow
             </AppText>
           </Card>
           {isUnpaid(pledge) && <GiveUp pledge={pledge} />}
+          {isDue && <PushOffer />}
           <Adjustments pledge={pledge} />
           <Section title={t('payments')} />
         </>

@@ -24,11 +24,15 @@ export function TrustHeading(props: {
   const whyNot = whyClosed ?? (selection.excludes(placeId) ? t('list.otherTrust') : null);
   const amount = formatRupees(totalOutstandingOf(pledges));
   return (
-    <Stack gap="none" style={!isFirst && { paddingTop: gaps.md }} testID={`group-${placeId}`}>
+    <Stack gap="xs" style={!isFirst && { paddingTop: gaps.md }} testID={`group-${placeId}`}>
       <AppText variant="heading" role="heading">
         {placeName}
       </AppText>
-      <Inline wrap justify="space-between" style={{ minHeight: TOUCH_TARGET }}>
+      <Inline
+        wrap
+        justify="space-between"
+        style={{ minHeight: TOUCH_TARGET, alignContent: 'center' }}
+      >
         {whyNot ? (
           <AppText variant="label" color="caution">
             {whyNot}

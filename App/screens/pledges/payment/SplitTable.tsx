@@ -128,14 +128,6 @@ export function SplitTable({ pledges, payment }: { pledges: Pledge[]; payment: P
           {t('payment.oldestFirst')}
         </AppText>
       )}
-      {!draft.fault && (
-        <Notice
-          tone="good"
-          icon="receipt-outline"
-          text={t('payment.receipts', { count: draft.receiptCount })}
-          testID="receipt-count"
-        />
-      )}
     </Section>
   );
 }

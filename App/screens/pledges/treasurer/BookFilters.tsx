@@ -6,24 +6,16 @@ import { useTranslation } from 'react-i18next';
 import { NAME_MAX } from '@domain/account/user';
 import { startOfIndiaDay, type Period } from '@domain/pledges/period';
 
+import { FilterMenu } from '@/components/common/FilterMenu';
 import { Button } from '@/components/ui/Button';
 import { Field } from '@/components/ui/Field';
+import { IconButton } from '@/components/ui/IconButton';
 import { Inline, Stack } from '@/components/ui/Stack';
 import { useCategories } from '@/hooks/places/usePlace';
 import { useDates } from '@/hooks/useDates';
 import { device } from '@/services/outside';
 
-import { FilterMenu } from './FilterMenu';
-import type { BookFiltering, PeriodChoice } from './useBookFilter';
-
-const periodChoices: PeriodChoice[] = [
-  'today',
-  'thisMonth',
-  'thisYear',
-  'lastYear',
-  'always',
-  'chosen',
-];
+import type { BookFiltering } from './useBookFilter';
 
 function DayButton({ end, filtering }: { end: keyof Period; filtering: BookFiltering }) {
   const { t } = useTranslation('pledges');
@@ -63,6 +55,7 @@ export function BookFilters({
 }) {
   const { t } = useTranslation('pledges');
   const { placeId, categoryId } = filtering.filter;
+  const [isSearching, setIsSearching] = useState(filtering.typedName !== '');
   const categories = useCategories(placeId).data ?? [];
   return (
     <Stack>
@@ -70,7 +63,7 @@ export function BookFilters({
         {children}
         <FilterMenu
           label={t('period.title')}
-          choices={periodChoices.map((value) => ({ value, label: t(`period.${value}`) }))}
+          choices={filtering.periodChoices.map((value) => ({ value, label: t(`period.${value}`) }))}
           value={filtering.periodChoice}
           onChange={filtering.choosePeriod}
           testID="period"
@@ -91,17 +84,30 @@ export function BookFilters({
           onChange={filtering.setCategoryId}
           testID="category"
         />
+        <IconButton
+          icon={isSearching ? 'close' : 'search'}
+          label={t('book.search')}
+          aria-expanded={isSearching}
+          onPress={() => {
+            setIsSearching(!isSearching);
+            filtering.setTypedName('');
+          }}
+          testID="search"
+        />
       </Inline>
-      <Field
-        label={t('book.search')}
-        icon="search"
-        value={filtering.typedName}
-        onChangeText={filtering.setTypedName}
-        maxLength={NAME_MAX}
-        autoCorrect={false}
-        enterKeyHint="search"
-        testID="search-name"
-      />
+      {isSearching && (
+        <Field
+          autoFocus
+          label={t('book.search')}
+          icon="search"
+          value={filtering.typedName}
+          onChangeText={filtering.setTypedName}
+          maxLength={NAME_MAX}
+          autoCorrect={false}
+          enterKeyHint="search"
+          testID="search-name"
+        />
+      )}
     </Stack>
   );
 }

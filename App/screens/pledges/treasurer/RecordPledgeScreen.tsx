@@ -10,6 +10,7 @@ import { contactSchema } from '@domain/pledges/fields';
 
 import { AdminsOnly } from '@/components/common/AdminsOnly';
 import { AmountField } from '@/components/common/AmountField';
+import { FooterNote } from '@/components/common/FooterNote';
 import { LeaveGuard } from '@/components/common/LeaveGuard';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
@@ -21,7 +22,6 @@ import type { ScreenProps } from '@/navigation/routes';
 import { isUnreachable } from '@/services/failures';
 
 import { CategoryField } from '../parts/CategoryField';
-import { FooterNote } from '../parts/FooterNote';
 import { blankPledge, pledgeFormSchema } from '../parts/pledgeForm';
 import { PledgeFormGate, type OpenTrust } from '../parts/PledgeFormGate';
 import { PledgeEntry } from './BookEntries';

@@ -12,6 +12,7 @@ import {
 } from '@domain/pledges/books';
 
 import { AdminsOnly } from '@/components/common/AdminsOnly';
+import { FilterMenu } from '@/components/common/FilterMenu';
 import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListPage } from '@/components/ui/ListPage';
@@ -25,7 +26,6 @@ import { Sums } from '../parts/Sums';
 import { PledgeEntry } from './BookEntries';
 import { BookFilters } from './BookFilters';
 import { ExportButton } from './ExportButton';
-import { FilterMenu } from './FilterMenu';
 import { PledgeSheet } from './PledgeSheet';
 import { TotalsCard } from './TotalsCard';
 import { useBookFilter } from './useBookFilter';

@@ -5,7 +5,15 @@ import { usualPeriods, type Period, type UsualPeriod } from '@domain/pledges/per
 
 const TYPING_PAUSE_MS = 300;
 
-export type PeriodChoice = UsualPeriod | 'chosen';
+type PeriodChoice = UsualPeriod | 'chosen';
+const periodChoices: PeriodChoice[] = [
+  'today',
+  'thisMonth',
+  'thisYear',
+  'lastYear',
+  'always',
+  'chosen',
+];
 
 export function useBookFilter(placeId: string, firstPeriod: UsualPeriod) {
   const [periods, setPeriods] = useState(() => usualPeriods(Date.now()));
@@ -25,6 +33,7 @@ export function useBookFilter(placeId: string, firstPeriod: UsualPeriod) {
   return {
     filter,
     periodChoice,
+    periodChoices: [...new Set([firstPeriod, ...periodChoices])],
     chosenPeriod,
     typedName,
     setTypedName,

@@ -2,7 +2,8 @@ import { AppText } from '@/components/ui/AppText';
 import type { ColorName } from '@/theme/colors';
 
 /** A line over a screen's main button, where the keyboard cannot hide it. */
-export function FooterNote({ text, color = 'bad' }: { text?: string | null; color?: ColorName }) {
+export function FooterNote(props: { text?: string | null; color?: ColorName; testID?: string }) {
+  const { text, color = 'bad', testID = 'footer-note' } = props;
   if (!text) return null;
   return (
     <AppText
@@ -12,7 +13,7 @@ export function FooterNote({ text, color = 'bad' }: { text?: string | null; colo
       color={color}
       align="center"
       maxScale={1.4}
-      testID="footer-note"
+      testID={testID}
     >
       {text}
     </AppText>
