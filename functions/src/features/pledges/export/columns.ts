@@ -1,12 +1,11 @@
 import { formatRupees, RUPEE } from '@domain/money/amount';
 import { indiaDateOf } from '@domain/money/financialYear';
 import type { PaymentMode } from '@domain/payments/payment';
-import type { PaymentDonor } from '@domain/payments/paymentDonor';
 import type { TrustPledge } from '@domain/pledges/books';
 import { originalPaiseOf, outstandingOf, type PledgeStatus } from '@domain/pledges/pledge';
-import type { Receipt } from '@domain/receipts/receipt';
 
 import type { Columns } from './csv';
+import type { ExportedReceipt } from './pages';
 
 const modes: Record<PaymentMode, string> = {
   upi: 'UPI',
@@ -26,13 +25,12 @@ const statuses: Record<PledgeStatus, string> = {
 const DELETED = 'Deleted account';
 const yesOrNo = (isSo: boolean) => (isSo ? 'Yes' : 'No');
 
-export type ReceiptWithDonor = Receipt & { donor: PaymentDonor | undefined };
-
 /** A void receipt keeps its row, so that no number is missing, but adds nothing to a sum. */
-const keptRupees = ({ status }: Receipt, paise: number) => (status === 'void' ? 0 : paise / RUPEE);
+const keptRupees = ({ status }: ExportedReceipt, paise: number) =>
+  status === 'void' ? 0 : paise / RUPEE;
 
 /** In English, as the tax forms are. */
-export const paymentColumns: Columns<ReceiptWithDonor> = {
+export const paymentColumns: Columns<ExportedReceipt> = {
   'Receipt number': (row) => row.number,
   Date: (row) => indiaDateOf(row.paidAt),
   Donor: (row) => row.donorName ?? DELETED,

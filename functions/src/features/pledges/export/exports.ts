@@ -1,9 +1,6 @@
-import type { Firestore } from 'firebase-admin/firestore';
-
 import { Refusal } from '@domain/core/refusal';
 import { HOUR, SECOND } from '@domain/core/time';
 import { indiaDateOf } from '@domain/money/financialYear';
-import { paymentDonors } from '@domain/payments/paymentDonor';
 import {
   EXPORT_ROWS_MAX,
   exportFiles,
@@ -13,24 +10,24 @@ import {
 import { pledgeSearch, receiptSearch, type Search } from '@domain/pledges/bookSearch';
 import { EXPORT_SECONDS } from '@domain/pledges/calls';
 import { expiredExports } from '@domain/pledges/queries';
-import type { Receipt } from '@domain/receipts/receipt';
 
 import { requireTrustAdmin, type Caller } from '../../../core/caller';
 import type { Context } from '../../../core/context';
-import { deleteRows, getRows, newId, setRow, type Identified } from '../../../core/documents';
+import { deleteRows, newId, setRow, type Identified } from '../../../core/documents';
 import { buildQuery, eachPage } from '../../../core/queries';
 import { spend, type RateLimit } from '../../../core/rateLimits';
 import { PRIVATE_LINK_LIFE } from '../../../providers/mediaStore';
-import { paymentColumns, pledgeColumns, type ReceiptWithDonor } from './columns';
+import { paymentColumns, pledgeColumns } from './columns';
 import { csvOf } from './csv';
+import { pledgePages, receiptPages } from './pages';
 
 const exportLimit: RateLimit = { name: 'exports', max: 30, per: HOUR };
 
-async function exportBook<Row extends Identified>(
+async function exportBook(
   context: Context,
   { placeId, period }: BookFilter,
   caller: Caller,
-  book: { name: string; search: Search<Row>; write(pages: AsyncIterable<Row[]>): Promise<Buffer> },
+  book: { name: string; search: Search<Identified>; write(): Promise<Buffer> },
 ) {
   const { db, media, clock } = context;
   const { userId } = await requireTrustAdmin(context, caller, placeId, 'owner');
@@ -43,7 +40,7 @@ async function exportBook<Row extends Identified>(
   }
   await spend(context, [exportLimit, userId]);
 
-  const bytes = await book.write(eachPage(db, ...book.search));
+  const bytes = await book.write();
   const id = newId();
   const dates = period ? `${period.firstDay}-to-${period.lastDay}` : indiaDateOf(clock.now());
   const fileName = `${book.name}-${dates}.csv`;
@@ -55,30 +52,18 @@ async function exportBook<Row extends Identified>(
   return { url: await media.urlFor(key), fileName };
 }
 
-async function* withDonors(
-  db: Firestore,
-  pages: AsyncIterable<Receipt[]>,
-): AsyncGenerator<ReceiptWithDonor[]> {
-  for await (const page of pages) {
-    const paymentIds = new Set(page.filter(({ is80G }) => is80G).map(({ paymentId }) => paymentId));
-    const found = await getRows(db, paymentDonors, [...paymentIds]);
-    const donors = new Map(found.map((donor) => [donor.id, donor]));
-    yield page.map((receipt) => ({ ...receipt, donor: donors.get(receipt.paymentId) }));
-  }
-}
-
 export const exportPayments = (context: Context, filter: BookFilter, caller: Caller) =>
   exportBook(context, filter, caller, {
     name: 'payments',
     search: receiptSearch(filter),
-    write: (pages) => csvOf(paymentColumns, withDonors(context.db, pages)),
+    write: () => csvOf(paymentColumns, receiptPages(context.db, filter)),
   });
 
 export const exportPledges = (context: Context, filter: PledgeFilter, caller: Caller) =>
   exportBook(context, filter, caller, {
     name: 'pledges',
     search: pledgeSearch(filter),
-    write: (pages) => csvOf(pledgeColumns, pages),
+    write: () => csvOf(pledgeColumns, pledgePages(context.db, filter)),
   });
 
 export async function removeExpiredExports({ db, media, clock }: Context): Promise<void> {
