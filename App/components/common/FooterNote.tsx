@@ -7,7 +7,7 @@ export function FooterNote(props: { text?: string | null; color?: ColorName; tes
   if (!text) return null;
   return (
     <AppText
-      role="alert"
+      role={color === 'bad' ? 'alert' : undefined}
       aria-live="polite"
       variant="label"
       color={color}

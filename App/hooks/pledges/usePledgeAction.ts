@@ -14,9 +14,11 @@ import { pledgesKey } from './usePledgesKey';
 export function usePledgeAction<Action extends PledgeAction>(action: Action) {
   const client = useQueryClient();
   const queryKey = pledgesKey(useUserId());
+  // Pledges are recorded by the hundred, so the book behind that form waits until it is shown.
+  const refetchType = action === 'record' ? 'none' : 'active';
   return useMutation({
     mutationFn: (input: PledgeInput<Action>) => callPledges(action, input),
-    onSettled: () => void client.invalidateQueries({ queryKey }),
+    onSettled: () => void client.invalidateQueries({ queryKey, refetchType }),
   });
 }
 

@@ -1,5 +1,5 @@
 import { useEffect, useMemo } from 'react';
-import { FormProvider } from 'react-hook-form';
+import { FormProvider, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { Place } from '@domain/places/place';
@@ -40,6 +40,7 @@ function PledgePaymentForm({ place, pledges, firstIds, earlier, checkout }: Form
   const { form, draft } = payment;
   const { amountPaise, amountFault, shares, fault } = draft;
   const { dirtyFields } = form.formState;
+  const name = useWatch({ control: form.control, name: 'donor.name' }).trim();
   const pay = form.handleSubmit(({ donor, remark, remember }) =>
     checkout.pay({ placeId: place.id, amountPaise, shares, donor, remark, remember }),
   );
@@ -51,12 +52,12 @@ function PledgePaymentForm({ place, pledges, firstIds, earlier, checkout }: Form
       footer={
         <>
           {fault && !amountFault && <FooterNote text={errorText(fault)} />}
-          {!fault && (
+          {!fault && name && !checkout.error ? (
             <FooterNote
               color="inkSoft"
-              text={t('payment.receipts', { count: draft.receiptCount })}
+              text={t('payment.receiptsFor', { count: draft.receiptCount, name })}
             />
-          )}
+          ) : null}
           <PayFooter
             checkout={checkout}
             amountPaise={fault ? undefined : amountPaise}

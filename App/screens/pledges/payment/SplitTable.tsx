@@ -40,7 +40,7 @@ const ShareRow = memo(function ShareRow({
 }: ShareRowProps) {
   const { t } = useTranslation('pledges');
   const errorText = useErrorText();
-  const { date } = useDates();
+  const { shortDate } = useDates();
   const isSideBySide = useTextScale() < 1.15;
   return (
     <View style={[styles.row, isSideBySide && styles.sideBySide]}>
@@ -55,7 +55,7 @@ const ShareRow = memo(function ShareRow({
         <Stack gap="none" fill>
           <AppText variant="strong">{pledge.categoryName}</AppText>
           <AppText variant="caption" color="inkSoft">
-            {date(pledge.createdAt)}
+            {shortDate(pledge.createdAt)}
           </AppText>
           <AppText variant="label" color="brand">
             {t('payment.due', { amount: formatRupees(outstandingOf(pledge)) })}
@@ -127,6 +127,13 @@ export function SplitTable({ pledges, payment }: { pledges: Pledge[]; payment: P
         <AppText variant="caption" color="inkSoft">
           {t('payment.oldestFirst')}
         </AppText>
+      )}
+      {!draft.fault && (
+        <Notice
+          tone="good"
+          icon="receipt-outline"
+          text={t('payment.receipts', { count: draft.receiptCount })}
+        />
       )}
     </Section>
   );

@@ -22,7 +22,7 @@ function DayButton({ end, filtering }: { end: keyof Period; filtering: BookFilte
   const { DatePicker } = device();
   const [isPicking, setIsPicking] = useState(false);
   const day = filtering.chosenPeriod[end];
-  const label = t(`period.${end}`, { date: useDates().date(startOfIndiaDay(day)) });
+  const label = t(`period.${end}`, { date: useDates().shortDate(startOfIndiaDay(day)) });
   return (
     <>
       <Button

@@ -1,7 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
 
 import { formatRupees } from '@domain/money/amount';
 import { sumPaise } from '@domain/money/tally';
@@ -40,7 +41,9 @@ function RecordPledgeForm({ place, categories, isOwner }: OpenTrust & { isOwner:
   const [opened, setOpened] = useState<TrustPledge>();
   const blank = { ...blankPledge(categories), contact: '' };
   const form = useForm({ resolver, defaultValues: blank });
-  const { control, setFocus } = form;
+  const { control } = form;
+  const contactRef = useRef<TextInput>(null);
+  const amountRef = useRef<TextInput>(null);
   const { dirtyFields, errors } = form.formState;
 
   function onSuccess({ pledge }: { pledge: TrustPledge }) {
@@ -51,10 +54,9 @@ function RecordPledgeForm({ place, categories, isOwner }: OpenTrust & { isOwner:
     record.mutate({ ...pledge, placeId: place.id, idempotencyKey }, { onSuccess, onSettled }),
   );
 
-  // After the render, since a reset makes the form forget its fields until then.
   useEffect(() => {
-    if (recorded.length > 0) setFocus('contact');
-  }, [recorded.length, setFocus]);
+    if (recorded.length > 0) contactRef.current?.focus();
+  }, [recorded.length]);
 
   const [last] = recorded;
   const failure = errors.categoryId?.message ?? record.error;
@@ -89,14 +91,15 @@ function RecordPledgeForm({ place, categories, isOwner }: OpenTrust & { isOwner:
         name="categoryId"
         categories={categories}
         scroll
-        onChosen={() => form.getValues('contact') || setFocus('contact')}
+        onChosen={() => form.getValues('contact') || contactRef.current?.focus()}
       />
       <FormProvider {...form}>
-        <DevoteeFields onFinish={() => setFocus('amountPaise')} />
+        <DevoteeFields contactRef={contactRef} onFinish={() => amountRef.current?.focus()} />
       </FormProvider>
       <AmountField
         control={control}
         name="amountPaise"
+        inputRef={amountRef}
         {...movesOn}
         enterKeyHint="done"
         onSubmitEditing={() => void save()}
