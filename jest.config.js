@@ -22,6 +22,11 @@ const onPhone = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/App/**/*.phone.test.ts?(x)'],
+  transform: { '\\.mjs$': '@swc/jest' },
+  transformIgnorePatterns: [
+    `/node_modules/(?!@?(react-native|expo|react-navigation|standard-navigation|firebase|${esmOnly}))`,
+    '/node_modules/(react-native-reanimated/plugin|@react-native/babel-preset)/',
+  ],
   moduleNameMapper,
   modulePathIgnorePatterns,
 });

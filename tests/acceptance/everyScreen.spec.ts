@@ -44,3 +44,22 @@ allScenes().forEach((scene, index) => {
     expect(faults).toEqual([]);
   });
 });
+
+test('the switch of look works, and planted layout faults are found', async ({ page, app }) => {
+  await app.open('profile');
+  await page.getByText('Language', { exact: true }).waitFor();
+  await page.evaluate(switchLook, { language: 'ta', textScale: 2 });
+  await expect(page.getByText('மொழி', { exact: true })).toHaveCSS('font-size', '30px');
+
+  await page.setContent(`
+    <p style="width: 40px; white-space: nowrap">A long line</p>
+    <p style="width: 60px; height: 20px; overflow: hidden">one two one two</p>
+    <p style="width: 40px; overflow-wrap: anywhere">Paryushan</p>
+    <p>form.title</p>`);
+  expect(await page.evaluate(findLayoutFaults, { mayBreakWords: false })).toEqual([
+    'too wide: A long line',
+    'too tall: one two one two',
+    'breaks Paryushan: Paryushan',
+    'not words: form.title',
+  ]);
+});

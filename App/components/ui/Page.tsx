@@ -18,6 +18,8 @@ export function Page({ title, subtitle, children, onRefresh, scrollRef, ...frame
     <PageFrame {...frame}>
       <ScrollView
         ref={scrollRef}
+        // A page of plain text has nothing else by which a keyboard could scroll it.
+        tabIndex={0}
         refreshControl={refreshControl}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
