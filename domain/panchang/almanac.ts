@@ -1,4 +1,4 @@
-import { DAY } from '../core/time';
+import { DAY } from '../core/clock';
 import { type CivilDay, type DayRange, fromIsoDate } from './civilDay';
 import { type KeptDay, keptDay } from './keptDay';
 import {

@@ -1,4 +1,4 @@
-import { DAY } from '../core/time';
+import { DAY } from '../core/clock';
 
 /** A date of the civil calendar, counted in days from 1970-01-01. It has no time zone. */
 export type CivilDay = number;

@@ -1,4 +1,4 @@
-import { MINUTE } from '../core/time';
+import { MINUTE } from '../core/clock';
 import { type CivilDay, weekdayOf } from './civilDay';
 import type { Site } from './place';
 import { sunriseOn, sunsetOn } from './sunTimes';

@@ -1,4 +1,4 @@
-import { HOUR } from '../core/time';
+import { HOUR } from '../core/clock';
 import { type Point, distanceKm } from '../geo/distance';
 import { nearestTown } from '../geo/nearestTown';
 import type { HomePlace } from './place';

@@ -46,10 +46,6 @@ export const karanaAt = (instant: number): Limb => limbAt(instant, elongation, 6
 export const tithiAt = (instant: number): TithiCount =>
   Math.floor(elongation.at(toSkyTime(instant)) / 12);
 
-/** How far the moon is through its month: 0 is new, 0.5 is full. */
-export const moonPhaseAt = (instant: number): number =>
-  cyclic(elongation.at(toSkyTime(instant)), 360) / 360;
-
 export function panchangOn(day: CivilDay, site: Site): Panchang {
   const sunrise = sunriseOn(day, site);
   const dawn = dawnOn(day, site, sunrise);

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { INDIA_ZONE } from '../core/time';
+import { INDIA_ZONE } from '../core/clock';
 import { pointSchema } from '../geo/distance';
 
 /** Where on earth a day is reckoned. */

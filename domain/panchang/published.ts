@@ -29,6 +29,9 @@ export const publishedDaySchema = z.object({
 });
 export type PublishedDay = z.infer<typeof publishedDaySchema>;
 
+/** How many days from its computed date a row may put an observance. Sanghs can be a month apart. */
+export const FURTHEST_MOVE = 45;
+
 export const LONGEST_OBSERVANCE_DAYS = 35;
 
 /** Moves the computed observance with its `observanceId`, or adds one that the tables lack. */

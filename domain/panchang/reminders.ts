@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { MINUTE } from '../core/time';
+import { MINUTE } from '../core/clock';
 import type { Almanac } from './almanac';
 import type { CivilDay } from './civilDay';
 import { dailyTimesOn } from './dailyTimes';
@@ -53,16 +53,16 @@ export interface ReminderSetting {
 /** The reminders to schedule from now on, soonest first. */
 export function planReminders({ almanac, choices, place, zone, now }: ReminderSetting): Reminder[] {
   const today = wallClock(now, zone).day;
+  const lastDay = today + (choices.sunset && place ? MOST_REMINDERS : FURTHEST_DAYS);
+  const observances = choices.festivals ? almanac.observancesIn({ from: today, to: lastDay }) : [];
   const plan: Reminder[] = [];
 
-  for (let day = today; day < today + FURTHEST_DAYS && plan.length <= MOST_REMINDERS; day++) {
+  for (let day = today; day < lastDay; day++) {
     const sunset = choices.sunset && place && dailyTimesOn(day, place)?.sunset;
     if (sunset) {
       plan.push({ kind: 'sunset', day, sunset, at: sunset - choices.minutesBeforeSunset * MINUTE });
     }
-    const festivals = choices.festivals
-      ? almanac.observancesOn(day + 1).filter(({ kind, from }) => kind === 'parv' && from > day)
-      : [];
+    const festivals = observances.filter(({ kind, from }) => kind === 'parv' && from === day + 1);
     if (festivals.length > 0 || (choices.parvaTithis && almanac.day(day + 1).isParva)) {
       const at = instantAt(day, choices.eveningHour * 60, zone);
       plan.push({ kind: 'eve', day: day + 1, festivals, at });

@@ -4,7 +4,7 @@ import {
   SetDeltaTFunction,
   SunPosition,
 } from 'astronomy-engine';
-import { DAY } from '../core/time';
+import { DAY } from '../core/clock';
 import { sampledCurve } from './sampledCurve';
 
 // Angles here are degrees that never wrap at 360, so every tithi, month and sign since the

@@ -1,4 +1,4 @@
-import { DAY } from '../core/time';
+import { DAY } from '../core/clock';
 import type { CivilDay } from './civilDay';
 import type { Site } from './place';
 import {

@@ -1,4 +1,4 @@
-import { DAY, MINUTE } from '../core/time';
+import { DAY, MINUTE } from '../core/clock';
 import { type CivilDay, fromIsoDate } from './civilDay';
 import { lunarMonth, monthNumbers } from './lunarMonth';
 import { tithiAt } from './panchang';

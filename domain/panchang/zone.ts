@@ -1,5 +1,5 @@
 import { tzOffset } from '@date-fns/tz/tzOffset';
-import { DAY, INDIA_ZONE, MINUTE } from '../core/time';
+import { DAY, INDIA_ZONE, MINUTE } from '../core/clock';
 import { type CivilDay, cyclic } from './civilDay';
 
 const INDIA_OFFSET = 330 * MINUTE;

@@ -2,12 +2,9 @@ import { z } from 'zod';
 
 import { createAlmanac } from '@domain/panchang/almanac';
 import { fromIsoDate, toIsoDate } from '@domain/panchang/civilDay';
+import { fortnightlyRules, yearlyRulesOf } from '@domain/panchang/observances/schedule';
 import {
-  fortnightlyRules,
   FURTHEST_MOVE,
-  yearlyRulesOf,
-} from '@domain/panchang/observances/schedule';
-import {
   LONGEST_OBSERVANCE_DAYS,
   observanceKinds,
   type PublishedObservance,

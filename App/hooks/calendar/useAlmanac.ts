@@ -5,16 +5,17 @@ import { useKeptQuery } from '@/hooks/useKeptQuery';
 import { publishedRowsCopy, readPublishedRows } from '@/services/calendar/published';
 import { HOUR } from '@domain/core/time';
 import { createAlmanac, type Almanac } from '@domain/panchang/almanac';
-import { civilDay, dateParts, type CivilDay } from '@domain/panchang/civilDay';
+import { civilDay, dateParts, type CivilDay, type DayRange } from '@domain/panchang/civilDay';
+import { FURTHEST_MOVE } from '@domain/panchang/published';
 
 import { useCalendarPlace, useTradition } from './useCalendarChoices';
 import { useToday } from './useToday';
 
-/** The length of a lunar year with an adhik month, so that every observance comes within it. */
-export const YEAR_AHEAD = 385;
+/** As long as a lunar year with an adhik month, so that every observance comes within it. */
+export const yearAhead = (today: CivilDay): DayRange => ({ from: today, to: today + 385 });
 
-/** Rows this far outside a range can still move an observance into it or out of it. */
-const MARGIN = 70;
+/** A month is shown whole, and rows well outside it can still move an observance in or out. */
+const MARGIN = FURTHEST_MOVE + 33;
 
 /**
  * The user's almanac, at once and offline. The operator's rows join it when they arrive: those for
@@ -29,13 +30,13 @@ export function useAlmanac(near: CivilDay, { staleTime = 3 * HOUR } = {}): Alman
 
   const ahead = useKeptQuery({
     queryKey: ['almanac', tradition],
-    queryFn: () => read(today, today + YEAR_AHEAD),
+    queryFn: () => read(today, yearAhead(today).to),
     copy: publishedRowsCopy,
     staleTime,
   });
 
   const { year } = dateParts(near);
-  const isDistant = near < today - 31 || near > today + YEAR_AHEAD;
+  const isDistant = near < today - 31 || near > yearAhead(today).to;
   const distant = useQuery({
     queryKey: ['almanac', tradition, year],
     queryFn: () => read(civilDay(year, 1, 1), civilDay(year, 12, 31)),

@@ -50,7 +50,7 @@ export function useReminderScheduling(): void {
   const hasScheduled = useRef(false);
 
   useEffect(() => {
-    if (!isWanted && !hasScheduled.current) return;
+    if (isAllowed === undefined || !(isWanted || hasScheduled.current)) return;
     hasScheduled.current = isWanted;
     const zone = place?.zone ?? phoneZone();
     const plan = planReminders({ almanac, choices, place, zone, now: Date.now() });

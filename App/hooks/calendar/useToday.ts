@@ -1,4 +1,4 @@
-import { useNow } from '@/hooks/useNow';
+import { useClockReading } from '@/hooks/useNow';
 import { phoneZone } from '@/services/calendar/whereabouts';
 import { useCalendarStore } from '@/state/calendarStore';
 import type { CivilDay } from '@domain/panchang/civilDay';
@@ -8,5 +8,6 @@ export const useHomePlace = () => useCalendarStore((store) => store.homePlace);
 
 /** The civil date at the user's place. It turns at midnight while the app is open. */
 export function useToday(): CivilDay {
-  return wallClock(useNow(), useHomePlace()?.zone ?? phoneZone()).day;
+  const zone = useHomePlace()?.zone;
+  return useClockReading((now) => wallClock(now, zone ?? phoneZone()).day);
 }

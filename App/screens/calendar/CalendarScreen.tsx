@@ -1,12 +1,14 @@
 import { useCallback, useEffect, useState } from 'react';
 
 import { IconButton } from '@/components/ui/IconButton';
+import { ErrorNotice } from '@/components/ui/Notice';
 import { Page } from '@/components/ui/Page';
 import { Row, RowGroup } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
 import { Stack } from '@/components/ui/Stack';
-import { useAlmanac } from '@/hooks/calendar/useAlmanac';
+import { useAlmanac, yearAhead } from '@/hooks/calendar/useAlmanac';
 import { useCalendarWords } from '@/hooks/calendar/useCalendarWords';
+import { useIcsSharing } from '@/hooks/calendar/useSharing';
 import { useToday } from '@/hooks/calendar/useToday';
 import type { ScreenProps } from '@/navigation/routes';
 import { civilMonthOf, daysIn, isServed, rangeOfMonth } from '@domain/panchang/civilDay';
@@ -31,6 +33,8 @@ export function CalendarScreen({ navigation }: ScreenProps<'Calendar'>) {
   const month = rangeOfMonth(shown);
   const almanac = useAlmanac(month.from, { staleTime: 0 });
   const observances = almanac.observancesIn(month);
+  const current = useAlmanac(today);
+  const sharing = useIcsSharing(current);
   const lunarMonths = new Set(daysIn(month).map((day) => words.month(almanac.day(day))));
 
   const turn = useCallback((by: number) => setShown((at) => (exists(at + by) ? at + by : at)), []);
@@ -95,7 +99,14 @@ export function CalendarScreen({ navigation }: ScreenProps<'Calendar'>) {
           title={t('reminders.title')}
           onPress={() => navigation.navigate('Reminders')}
         />
+        <Row
+          icon="share-social-outline"
+          title={t('month.shareYear')}
+          disabled={sharing.isPending}
+          onPress={() => sharing.mutate(current.observancesIn(yearAhead(today)))}
+        />
       </RowGroup>
+      <ErrorNotice error={sharing.error} />
     </Page>
   );
 }

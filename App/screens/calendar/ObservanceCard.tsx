@@ -70,9 +70,18 @@ export function ObservanceCard(props: ObservanceCardProps) {
             {when.filter(Boolean).join(' · ')}
           </AppText>
           {observances.map((observance) => (
-            <AppText key={observance.id} variant="strong" style={styles.title}>
-              {[words.title(observance), words.span(observance, today)].filter(Boolean).join(' · ')}
-            </AppText>
+            <Inline key={observance.id} gap="xs" align="flex-start" style={styles.title}>
+              {observances.length > 1 && (
+                <AppText aria-hidden variant="strong" color="brand" style={styles.bullet}>
+                  •
+                </AppText>
+              )}
+              <AppText variant="strong" maxScale={1.8}>
+                {[words.title(observance), words.span(observance, today)]
+                  .filter(Boolean)
+                  .join(' · ')}
+              </AppText>
+            </Inline>
           ))}
           <AppText variant="caption" color="inkSoft">
             {words.lunarDate(almanac.day(day))}
@@ -94,4 +103,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   title: { paddingVertical: 2 },
+  bullet: { flexShrink: 0 },
 });

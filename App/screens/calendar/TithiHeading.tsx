@@ -3,10 +3,8 @@ import { Badge } from '@/components/ui/Badge';
 import { Inline, Stack } from '@/components/ui/Stack';
 import { useCalendarWords } from '@/hooks/calendar/useCalendarWords';
 import { useLargeText } from '@/hooks/useTextScale';
-import { DAY } from '@domain/core/time';
 import type { KeptDay } from '@domain/panchang/keptDay';
 import { pakshaNames, tithiName } from '@domain/panchang/names';
-import { moonPhaseAt } from '@domain/panchang/panchang';
 import type { TraditionId } from '@domain/panchang/traditions';
 
 import { Moon } from './Moon';
@@ -27,7 +25,7 @@ export function TithiHeading({ kept, tradition }: { kept: KeptDay; tradition: Tr
             {tithiName(kept, language)}
           </AppText>
         </Stack>
-        <Moon phase={moonPhaseAt((kept.day + 0.5) * DAY)} size={isLargeText ? 52 : 80} />
+        <Moon of={kept} size={isLargeText ? 52 : 80} />
       </Inline>
       <Inline wrap gap="xs" justify="space-between">
         <AppText variant="caption" color="onHero" testID="tithi-tradition">

@@ -8,7 +8,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { ListPage } from '@/components/ui/ListPage';
 import { ErrorNotice } from '@/components/ui/Notice';
 import { EmptyState } from '@/components/ui/States';
-import { useAlmanac, useAlmanacRefresh, YEAR_AHEAD } from '@/hooks/calendar/useAlmanac';
+import { useAlmanac, useAlmanacRefresh, yearAhead } from '@/hooks/calendar/useAlmanac';
 import { useIcsSharing } from '@/hooks/calendar/useSharing';
 import { useToday } from '@/hooks/calendar/useToday';
 import { createObservanceSearch } from '@domain/panchang/observances/search';
@@ -26,10 +26,7 @@ export function UpcomingScreen() {
   const [query, setQuery] = useState('');
   const [group, setGroup] = useState<KindGroup | 'all'>('all');
 
-  const search = useMemo(
-    () => createObservanceSearch(almanac, { from: today, to: today + YEAR_AHEAD }),
-    [almanac, today],
-  );
+  const search = useMemo(() => createObservanceSearch(almanac, yearAhead(today)), [almanac, today]);
   const found = search(useDeferredValue(query)).filter(
     ({ kind }) => group === 'all' || groupOf(kind) === group,
   );

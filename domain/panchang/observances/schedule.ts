@@ -2,7 +2,12 @@ import type { Translated } from '../../core/languages';
 import { type CivilDay, type DayRange, fromIsoDate } from '../civilDay';
 import { amantaMonthOf, lunarMonth, monthNumbers, ordinaryLunation } from '../lunarMonth';
 import { tithiName } from '../names';
-import { type ObservanceKind, type PublishedObservance, observanceKinds } from '../published';
+import {
+  FURTHEST_MOVE,
+  type ObservanceKind,
+  type PublishedObservance,
+  observanceKinds,
+} from '../published';
 import { ASHTAMI, CHAUDAS, type TithiCount, countTithi, lunationOf } from '../tithi';
 import type { TithiKeeper } from '../tithiKeeper';
 import { type TraditionId, traditions } from '../traditions';
@@ -43,9 +48,6 @@ export const byPrecedence = (one: Observance, other: Observance): number =>
   observanceKinds.indexOf(one.kind) - observanceKinds.indexOf(other.kind) ||
   Number(other.great ?? false) - Number(one.great ?? false) ||
   lengthOf(one) - lengthOf(other);
-
-/** How many days from its computed date a row may put an observance. Sanghs can be a month apart. */
-export const FURTHEST_MOVE = 45;
 
 /** Rows are checked at Mumbai, and another calendar place can compute a day or two differently. */
 const standsFor = (published: CivilDay, computed: CivilDay) =>
