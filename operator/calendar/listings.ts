@@ -1,6 +1,6 @@
 import { InvalidArgumentError, Option, type Command } from 'commander';
 import { unparse } from 'papaparse';
-import { z } from 'zod';
+import type { z } from 'zod';
 
 import { SECOND } from '@domain/core/time';
 import { createAlmanac } from '@domain/panchang/almanac';

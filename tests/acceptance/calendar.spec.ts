@@ -11,11 +11,11 @@ const scheduleOf = (page) =>
   page.evaluate(() => JSON.parse(localStorage.getItem('dev/schedule') ?? '[]'));
 
 async function sharedBy(page, testID) {
-  await page.evaluate(() => void (window.open = (url) => void (window.opened = String(url))));
+  // An empty answer leaves the page where it is.
+  await page.route('https://wa.me/**', (route) => route.fulfill({ status: 204 }));
+  const opening = page.waitForRequest('https://wa.me/**');
   await page.getByTestId(testID).click();
-  const link = new URL(await (await page.waitForFunction(() => window.opened)).jsonValue());
-  expect(link.origin).toBe('https://wa.me');
-  return link.searchParams.get('text');
+  return new URL((await opening).url()).searchParams.get('text');
 }
 
 test("check 10: the month and the operator's rows are readable after a restart in airplane mode", async ({
@@ -59,7 +59,7 @@ test("check 10: the month and the operator's rows are readable after a restart i
   await page.getByTestId('open-calendar').click();
   await expect(page.getByText('Offline').last()).toBeVisible();
   await expect(page.getByTestId('month-grid').getByRole('button')).toHaveCount(31);
-  await expect(page.getByTestId('day-2031-08-23')).toHaveAccessibleName(/, Samvatsari,/);
+  await expect(page.getByTestId('day-2031-08-23')).toHaveAccessibleName(/, Samvatsari$/);
   await expect(page.getByTestId('day-2031-08-25')).toHaveAccessibleName(/Ashtami, Parva tithi/);
   await page.getByTestId('next-month').click();
   await expect(page.getByTestId('day-2031-09-21')).toHaveAccessibleName(/Panchami, Parva tithi$/);

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { SectSheet } from '@/components/common/SectSheet';
 import { TownSearch } from '@/components/common/TownSearch';
-import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { ChoiceList } from '@/components/ui/ChoiceList';
 import type { IconName } from '@/components/ui/Icon';

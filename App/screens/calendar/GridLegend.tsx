@@ -13,6 +13,7 @@ import { pakshas } from '@domain/panchang/tithi';
 import { DayMark, markedKinds } from './DayMark';
 
 function Entry({ sign, meaning }: { sign: ReactNode; meaning: string }) {
+  if (sign === meaning) return null;
   return (
     <Inline gap="xs" style={{ maxWidth: '100%' }}>
       {typeof sign === 'string' ? (

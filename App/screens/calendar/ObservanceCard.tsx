@@ -47,10 +47,10 @@ export function ObservanceCard(props: ObservanceCardProps) {
   const openDay = useOpenDay();
   const { ink, ground } = tones[kindLooks[observances[0]?.kind ?? 'parv'].tone];
   const { year, date } = dateParts(day);
-  const needsFullDate = isLargeText || year !== dateParts(today).year;
+  const inThisYear = isLargeText ? words.weekdayAndDate : words.weekday;
   const when = [
     day >= today && day - today < 100 && words.howSoon(day - today),
-    needsFullDate ? words.fullDate(day) : words.weekday(day),
+    year === dateParts(today).year ? inThisYear(day) : words.fullDate(day),
   ];
   return (
     <Card onPress={() => openDay(day)} style={styles.card} testID={testID}>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { Inline } from '@/components/ui/Stack';
+import { useLargeText } from '@/hooks/useTextScale';
 
 interface StepperProps {
   unit: 'month' | 'day';
@@ -13,6 +14,7 @@ interface StepperProps {
 
 export function Stepper({ unit, canStep, onStep, onToday }: StepperProps) {
   const { t } = useTranslation('calendar');
+  const isLargeText = useLargeText();
   return (
     <Inline justify="space-between">
       <IconButton
@@ -25,7 +27,7 @@ export function Stepper({ unit, canStep, onStep, onToday }: StepperProps) {
       <Button
         compact
         kind="ghost"
-        label={t('goToToday')}
+        label={t(isLargeText ? 'today' : 'goToToday')}
         onPress={onToday}
         style={{ flexShrink: 1 }}
         testID={`this-${unit}`}

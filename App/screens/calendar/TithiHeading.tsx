@@ -21,7 +21,7 @@ export function TithiHeading({ kept, tradition }: { kept: KeptDay; tradition: Tr
           <AppText variant="strong" size={16} maxScale={1.5} color="onHero">
             {month(kept)} {pakshaNames[kept.paksha][language]}{' '}
           </AppText>
-          <AppText variant="display" size={31} maxScale={1.15} color="onHero">
+          <AppText variant="display" size={31} maxScale={1.25} color="onHero">
             {tithiName(kept, language)}
           </AppText>
         </Stack>

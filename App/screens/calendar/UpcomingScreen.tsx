@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
@@ -27,9 +27,7 @@ export function UpcomingScreen() {
   const [group, setGroup] = useState<KindGroup | 'all'>('all');
 
   const search = useMemo(() => createObservanceSearch(almanac, yearAhead(today)), [almanac, today]);
-  const found = search(useDeferredValue(query)).filter(
-    ({ kind }) => group === 'all' || groupOf(kind) === group,
-  );
+  const found = search(query).filter(({ kind }) => group === 'all' || groupOf(kind) === group);
 
   function showAll() {
     setQuery('');

@@ -8,6 +8,7 @@ import { Inline, Stack } from '@/components/ui/Stack';
 import { useCalendarWords } from '@/hooks/calendar/useCalendarWords';
 import { useHomePlace } from '@/hooks/calendar/useToday';
 import { useDates } from '@/hooks/useDates';
+import { useTextScale } from '@/hooks/useTextScale';
 import { TithiHeading } from '@/screens/calendar/TithiHeading';
 import { useOpenDay } from '@/screens/calendar/useOpenDay';
 import { corners, gaps } from '@/theme/metrics';
@@ -20,6 +21,7 @@ import type { Site } from '@domain/panchang/place';
 function SunTimes({ today, site }: { today: CivilDay; site: Site }) {
   const { t } = useTranslation(['home', 'calendar']);
   const { time } = useDates();
+  const isLargeText = useTextScale() > 1.1;
   const { scrim } = useColors();
   const times = dailyTimesOn(today, site);
   return (
@@ -27,11 +29,22 @@ function SunTimes({ today, site }: { today: CivilDay; site: Site }) {
       <View style={[StyleSheet.absoluteFill, { backgroundColor: scrim, opacity: 0.4 }]} />
       {times ? (
         (['sunrise', 'navkarsi', 'sunset'] as const).map((name) => (
-          <Stack key={name} gap="none" align="center" style={styles.time}>
+          <Stack
+            key={name}
+            gap="none"
+            align="center"
+            style={isLargeText ? styles.line : styles.column}
+          >
             <AppText variant="caption" color="onHero">
               {t(name)}
             </AppText>
-            <AppText variant="strong" size={16} color="onHero" testID={`home-${name}`}>
+            <AppText
+              variant="strong"
+              size={16}
+              maxScale={1.75}
+              color="onHero"
+              testID={`home-${name}`}
+            >
               {time(times[name], site.zone)}
             </AppText>
           </Stack>
@@ -81,6 +94,7 @@ const styles = StyleSheet.create({
     borderRadius: corners.field,
     overflow: 'hidden',
   },
-  time: { flexGrow: 1, maxWidth: '100%' },
+  column: { flexGrow: 1 },
+  line: { width: '100%', flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
   foot: { gap: 3, maxWidth: '100%' },
 });
