@@ -10,6 +10,8 @@ import { Inline } from '@/components/ui/Stack';
 import { useDates } from '@/hooks/useDates';
 import { device } from '@/services/outside';
 
+type Part = 'date' | 'time';
+
 // The system's picker keeps the phone's time, and an event keeps India's wherever its admin is.
 
 function onPhoneClock(instant: number): Date {
@@ -18,9 +20,12 @@ function onPhoneClock(instant: number): Date {
   return new Date(year, month - 1, date, 0, minutes);
 }
 
-function onIndiaClock(picked: Date): number {
-  const day = civilDay(picked.getFullYear(), picked.getMonth() + 1, picked.getDate());
-  return instantAt(day, picked.getHours() * 60 + picked.getMinutes(), INDIA_ZONE);
+function withPicked(instant: number, part: Part, picked: Date): number {
+  const { day, minutes } = wallClock(instant, INDIA_ZONE);
+  const pickedDay = civilDay(picked.getFullYear(), picked.getMonth() + 1, picked.getDate());
+  return part === 'date'
+    ? instantAt(pickedDay, minutes, INDIA_ZONE)
+    : instantAt(day, picked.getHours() * 60 + picked.getMinutes(), INDIA_ZONE);
 }
 
 interface MomentPickerProps {
@@ -36,10 +41,10 @@ export function MomentPicker(props: MomentPickerProps) {
   const { label, value, suggested, onChange, testID } = props;
   const { t } = useTranslation('admin');
   const dates = useDates();
-  const [picking, setPicking] = useState<'date' | 'time'>();
+  const [picking, setPicking] = useState<Part>();
   const { DatePicker } = device();
 
-  const part = (mode: 'date' | 'time', text: string) => (
+  const part = (mode: Part, text: string) => (
     <Button
       compact
       kind="outline"
@@ -63,7 +68,7 @@ export function MomentPicker(props: MomentPickerProps) {
           label={label}
           mode={picking}
           value={onPhoneClock(value ?? suggested)}
-          onPick={(picked) => onChange(onIndiaClock(picked))}
+          onPick={(picked) => onChange(withPicked(value ?? suggested, picking, picked))}
           onClose={() => setPicking(undefined)}
         />
       )}

@@ -7,7 +7,7 @@ import { languages } from '@domain/core/languages';
 import type { MessageKey } from '@domain/core/refusal';
 
 import { ownNameOfLanguage } from '@/i18n/languageNames';
-import { lampShapes } from '@/theme/lamp';
+import { lampShapes } from '@domain/look/lamp';
 
 import type { FormState } from '../steps';
 import { codeField, fieldGroups, type FieldSpec } from './fields';

@@ -1,4 +1,4 @@
-import { schemes, type Colors } from '@/theme/colors';
+import { schemes, type Colors } from '@domain/look/palettes';
 
 const variables = (colors: Colors): string =>
   Object.entries(colors)
