@@ -72,7 +72,8 @@ test('the form names each fault, and another name never keeps the PAN', async ({
   app,
   donor,
 }) => {
-  await app.open(`donate/${donor.place.id}`, { as: donor.user });
+  await app.open(`trust/${donor.place.id}`, { as: donor.user });
+  await page.getByTestId('donate').click();
   const name = page.getByLabel("Donor's name");
   const pan = page.getByLabel('PAN');
   await expect(pan).toHaveValue(asha.pan);
@@ -112,6 +113,13 @@ test('the form names each fault, and another name never keeps the PAN', async ({
   await button(page, 'Back').click();
   await button(page, 'Stay here').click();
   await expect(name).toHaveValue('asha  jain Shah');
+  await button(page, 'Back').click();
+  await button(page, 'Leave').click();
+  await page.getByTestId('donate').click();
+  await expect(page.getByText(`Receipt for ${asha.name}`)).toBeInViewport();
+  await expect(pan).toHaveValue(asha.pan);
+  await button(page, 'Back').click();
+  await expect(page.getByTestId('donate')).toBeVisible();
   expect(await donor.payments()).toEqual([]);
 });
 

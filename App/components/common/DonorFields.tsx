@@ -10,7 +10,11 @@ import { Notice } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Section';
 import { Stack } from '@/components/ui/Stack';
 import { ToggleRow } from '@/components/ui/ToggleRow';
-import { useDonorFromProfile, useTaxDetailsOfName } from '@/hooks/giving/useDonorDetails';
+import {
+  useCanRemember,
+  useDonorFromProfile,
+  useTaxDetailsOfName,
+} from '@/hooks/giving/useDonorDetails';
 import { useErrorText } from '@/hooks/useErrorText';
 import { useProfile } from '@/hooks/useProfile';
 
@@ -29,7 +33,7 @@ export function DonorFields({ is80G }: { is80G: boolean }) {
     name: ['donor.pan', 'donor.address', 'remark', 'remember'],
   });
   const profile = useProfile().data;
-  const isProfileBlank = profile && !profile.displayName && !profile.pan && !profile.address;
+  const canRemember = useCanRemember(profile, is80G);
   const taxDetails = useTaxDetailsOfName(is80G ? profile : null);
   useDonorFromProfile(profile, is80G);
   const length = remarkLength(remark ?? '');
@@ -78,7 +82,7 @@ export function DonorFields({ is80G }: { is80G: boolean }) {
             />
           </>
         )}
-        {isProfileBlank && (
+        {canRemember && (
           <ToggleRow
             title={t('donor.remember')}
             value={remember}

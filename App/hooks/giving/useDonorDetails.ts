@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
-import { useFormContext } from 'react-hook-form';
+import { useFormContext, useWatch } from 'react-hook-form';
 
 import type { User } from '@domain/account/user';
 import { plainName, type Donor } from '@domain/money/donor';
@@ -27,6 +27,21 @@ export function useDonorFromProfile(profile: User | null | undefined, is80G: boo
       if (!typed[field]) resetField(`donor.${field}`, { defaultValue: saved[field] ?? '' });
     }
   }, [profile, is80G, getValues, resetField]);
+}
+
+/** True while saving this donor would only add to the profile, and replace nobody in it. */
+export function useCanRemember(profile: User | null | undefined, is80G: boolean): boolean {
+  const { control, setValue } = useFormContext<{ donor: Donor; remember: boolean }>();
+  const name = useWatch({ control, name: 'donor.name' });
+  const saved = profile ? donorOf(profile) : null;
+  const canRemember =
+    saved !== null &&
+    !hasTaxDetails(saved) &&
+    (!saved.name || (is80G && isSameName(saved.name, name)));
+  useEffect(() => {
+    if (!canRemember) setValue('remember', false);
+  }, [canRemember, setValue]);
+  return canRemember;
 }
 
 /** A PAN and an address belong to one name: they leave the form with it, and come back with it. */
