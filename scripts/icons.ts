@@ -1,8 +1,8 @@
 // Draws the app's icons and splash picture into assets/ from the lamp that the screens use.
 import sharp from 'sharp';
 
-import { schemes } from '@/theme/colors';
-import { lampShapes } from '@/theme/lamp';
+import { schemes } from '@domain/look/palettes';
+import { lampShapes } from '@domain/look/lamp';
 
 const ground = `
   <linearGradient id="hero" x2="1" y2="1">

@@ -1,6 +1,6 @@
 import Svg, { Path } from 'react-native-svg';
 
-import { lampShapes } from '@/theme/lamp';
+import { lampShapes } from '@domain/look/lamp';
 
 export function Lamp({ size }: { size: number }) {
   return (
