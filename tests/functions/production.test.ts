@@ -4,6 +4,8 @@ import { promisify } from 'node:util';
 
 import { ROOT } from '../../dev/stack';
 import { newId } from '../../functions/src/core/documents';
+import { productionContext } from '../../functions/src/production';
+import { notSetUp } from '../../functions/src/providers/notSetUp';
 import { bundleFunctions } from '../../scripts/release/functions';
 import { strayFiles } from '../../scripts/release/strayFiles';
 import { testBackend } from '../support/backend';
@@ -59,10 +61,14 @@ test('with no provider plugged in, what needs one says "not set up" and the rest
     remark: null,
     evenIfPending: false,
   };
+  // A provider that has been plugged in is real, and is never called from here.
+  const unplugged = Object.entries({
+    sms: ['signIn', 'sendCode', { mobile: user.authSubject, language: 'en' }],
+    gateway: ['giving', 'startDonation', gift, user.id],
+    push: ['account', 'registerDevice', { token: 'phone', platform: 'ios' }, user.id],
+  }).filter(([provider]) => productionContext(app)[provider] === notSetUp());
   const { outcomes, loaded } = await callProduction(
-    ['signIn', 'sendCode', { mobile: user.authSubject, language: 'en' }],
-    ['giving', 'startDonation', gift, user.id],
-    ['account', 'registerDevice', { token: 'phone', platform: 'ios' }, user.id],
+    ...unplugged.map(([, request]) => request),
     [
       'account',
       'contactSupport',
@@ -71,7 +77,7 @@ test('with no provider plugged in, what needs one says "not set up" and the rest
     ['account', 'deleteAccount', {}, user.id],
   );
 
-  expect(outcomes).toEqual([...Array(3).fill('common:error.notSetUp'), 'ok', 'ok']);
+  expect(outcomes).toEqual([...unplugged.map(() => 'common:error.notSetUp'), 'ok', 'ok']);
   expect(
     Object.keys(await dump()).filter((at) => /^(payments|smsCodes|deviceTokens)\//.test(at)),
   ).toEqual([]);
