@@ -23,9 +23,13 @@ export const useLastPlaces = createStoredState({
   initial: { places: [] },
 });
 
-export function rememberPlace(place: LastPlace): void {
+/** Texts that are read straight through share one place, so those already finished begin afresh. */
+export function rememberPlace(place: LastPlace, readWith: string[]): void {
   useLastPlaces.setState(({ places }) => ({
-    places: [place, ...places.filter(({ textId }) => textId !== place.textId)].slice(0, MAX_PLACES),
+    places: [place, ...places.filter(({ textId }) => !readWith.includes(textId))].slice(
+      0,
+      MAX_PLACES,
+    ),
   }));
 }
 

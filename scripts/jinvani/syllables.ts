@@ -10,6 +10,8 @@ const vowelSigns = ['', ...'ािीुूृॄॢॅेैॉोौ्'];
 const others = [...'अआइईउऊऋॠऌऍएऐऑओऔंःऽॐ०१२३४५६७८९'];
 const syllables = [
   ...others,
+  // A slip of the typist can leave a sign without its consonant.
+  ...vowelSigns.slice(1),
   ...consonants.flatMap((consonant) => vowelSigns.map((sign) => consonant + sign)),
 ].join(' ');
 

@@ -24,7 +24,7 @@ async function expectOnlyTextsOf(sect, page, server) {
     expect(listed).toEqual(
       expect.arrayContaining([bhaktamarOf[sect], seededFor[sect], 'chattari-mangalam']),
     );
-  }).toPass();
+  }).toPass({ timeout: 30_000 });
   const known = [...shelf, ...(await publishedEntries(server.db))];
   const sectsListed = listed.map((id) => known.find((text) => text.id === id).sect);
   expect(new Set(sectsListed)).toEqual(new Set([sect, 'all']));

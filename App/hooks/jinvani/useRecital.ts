@@ -1,4 +1,4 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { MINUTE } from '@domain/core/time';
 import { Recital } from '@domain/jinvani/recital';
@@ -24,7 +24,7 @@ export function useRecital(textId: string, inPaath: boolean): UseQueryResult<Rec
     inPaath && paath?.some(({ id }) => id === textId)
       ? paath.map(({ id, version, keptIn }) => ({ id, version, keptIn }))
       : [{ id: textId, version }];
-  return useQuery<Recital>({
+  return useQuery({
     queryKey: ['jinvani', 'recital', textId, editions],
     queryFn: () =>
       openRecital(
@@ -35,6 +35,6 @@ export function useRecital(textId: string, inPaath: boolean): UseQueryResult<Rec
     staleTime: Infinity,
     gcTime: MINUTE,
     // A correction that arrives in the middle of a prayer must not blank it.
-    placeholderData: (shown) => shown,
+    placeholderData: keepPreviousData,
   });
 }

@@ -1,5 +1,5 @@
-import { useQuery } from '@tanstack/react-query';
-import { useDeferredValue, useMemo } from 'react';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
 
 import type { LibraryEntry } from '@domain/jinvani/library';
 import type { Excerpt } from '@domain/jinvani/recital';
@@ -29,12 +29,12 @@ function useIndex<Index>(
     queryFn: () => build([...(library?.values() ?? [])]),
     enabled: library !== undefined,
     staleTime: Infinity,
+    placeholderData: keepPreviousData,
   }).data;
 }
 
 /** Searches the names of all texts, and the verses of those on the phone. It needs no network. */
-export function useSearch(typed: string): { query: string; hits: Hit[]; isComplete: boolean } {
-  const query = useDeferredValue(typed.trim());
+export function useSearch(query: string): { hits: Hit[]; isComplete: boolean } {
   const library = useLibrary();
   useLibraryRefresh();
   const titles = useIndex('titles', library, indexTitles);
@@ -49,5 +49,5 @@ export function useSearch(typed: string): { query: string; hits: Hit[]; isComple
       ...(verses?.find(query, MOST_HITS) ?? []).flatMap((found) => hitsIn(found.textId, found)),
     ];
   }, [library, query, titles, verses]);
-  return { query, hits, isComplete: titles !== undefined && verses !== undefined };
+  return { hits, isComplete: titles !== undefined && verses !== undefined };
 }

@@ -13,7 +13,7 @@ export function Initial({ text }: { text: TextLabel }) {
   const script = useReadingScript();
   return (
     <View aria-hidden style={[styles.tile, { backgroundColor: useColors().tint }]}>
-      <AppText variant="reading" color="brand" size={script === 'tamil' ? 15 : 21} maxScale={1}>
+      <AppText variant="reading" color="brand" size={script === 'tamil' ? 15 : 23} maxScale={1}>
         {initialIn(text, script)}
       </AppText>
     </View>
@@ -24,6 +24,7 @@ const styles = StyleSheet.create({
   tile: {
     width: 48,
     height: 48,
+    paddingTop: 4,
     borderRadius: corners.small,
     alignItems: 'center',
     justifyContent: 'center',

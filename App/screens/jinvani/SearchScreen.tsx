@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { memo, useEffect, useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -18,8 +18,11 @@ const renderHit = ({ item: { entry, excerpt } }: { item: Hit }) => (
   </View>
 );
 
-// Memoised, so that a letter shows in the field before its hits are looked for.
-const Hits = memo(function Hits({ query, hits, isComplete }: ReturnType<typeof useSearch>) {
+const keyOf = ({ entry, excerpt }: Hit) => `${entry.id}/${excerpt?.position}`;
+const kindOf = ({ excerpt }: Hit) => (excerpt ? 'verse' : 'text');
+
+function Hits({ query }: { query: string }) {
+  const { hits, isComplete } = useSearch(query);
   const { t } = useTranslation('jinvani');
   const list = useRef<FlashListRef<Hit>>(null);
   useEffect(() => list.current?.scrollToTop({ animated: false }), [query]);
@@ -29,7 +32,10 @@ const Hits = memo(function Hits({ query, hits, isComplete }: ReturnType<typeof u
       ref={list}
       data={hits}
       renderItem={renderHit}
-      getItemType={(hit) => (hit.excerpt ? 'verse' : 'text')}
+      keyExtractor={keyOf}
+      getItemType={kindOf}
+      // Rows beyond the screen would be drawn again for every letter.
+      drawDistance={0}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.padded}
@@ -47,14 +53,13 @@ const Hits = memo(function Hits({ query, hits, isComplete }: ReturnType<typeof u
       }
     />
   );
-});
+}
 
-export function SearchScreen() {
+function Search() {
   const { t } = useTranslation('jinvani');
   const [typed, setTyped] = useState('');
-  const search = useSearch(typed);
   return (
-    <PageFrame barTitle={t('search.title')} testID="search">
+    <>
       <View style={styles.padded}>
         <Field
           label={t('search.label')}
@@ -69,7 +74,16 @@ export function SearchScreen() {
           testID="search-field"
         />
       </View>
-      <Hits {...search} />
+      <Hits query={typed.trim()} />
+    </>
+  );
+}
+
+export function SearchScreen() {
+  const { t } = useTranslation('jinvani');
+  return (
+    <PageFrame barTitle={t('search.title')} testID="search">
+      <Search />
     </PageFrame>
   );
 }

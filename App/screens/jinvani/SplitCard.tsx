@@ -32,7 +32,7 @@ export function SplitCard({ children, onPress, ornament, aside, error, testID }:
         </Tappable>
         {aside ? <View style={styles.aside}>{aside}</View> : null}
       </View>
-      <ErrorNotice error={error} />
+      {error ? <ErrorNotice error={error} /> : null}
     </Card>
   );
 }

@@ -27,7 +27,7 @@ export function scrollThrough(
   return list.evaluate(
     async (root, { prefix, step, most }) => {
       const scroller =
-        [root, ...root.querySelectorAll('div')].find((each) =>
+        [root, ...root.querySelectorAll('div')].findLast((each) =>
           /auto|scroll/.test(getComputedStyle(each).overflowY),
         ) ?? root;
       const seen = new Set<string>();

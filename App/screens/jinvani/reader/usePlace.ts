@@ -20,7 +20,8 @@ export function usePlace(recital: Recital, textId: string, verse: number | undef
     // What was read to its end begins afresh the next time.
     const isFinished = row.kind === 'closing' && row.text === recital.texts.at(-1);
     const { line, ...place } = excerptOf(isFinished ? recital.rowAt(0) : row);
-    rememberPlace({ ...place, inPaath: recital.texts.length > 1 });
+    const textIds = recital.texts.map(({ id }) => id);
+    rememberPlace({ ...place, inPaath: textIds.length > 1 }, textIds);
   });
   useEffect(() => {
     const timer = setTimeout(() => remember(), SETTLING_MS);
