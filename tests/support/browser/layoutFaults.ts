@@ -47,7 +47,8 @@ export function findLayoutFaults({ mayBreakWords }: { mayBreakWords: boolean }):
     const owner = text.parentElement;
     if (!words || !owner?.checkVisibility({ opacityProperty: true })) continue;
     if (owner.closest('svg, textarea, [aria-hidden=true]')) continue;
-    const broken = !mayBreakWords && brokenWord(text);
+    // At the reader's large sizes a Sanskrit compound is wider than the screen.
+    const broken = !mayBreakWords && !owner.closest('[data-testid=lines]') && brokenWord(text);
     const isRaw = /{{|\bundefined\b|\bNaN\b|^[a-z]+[.:][a-z]\w+(\.\w+)*$|^[a-z]+[A-Z]\w*$/.test(
       words,
     );
