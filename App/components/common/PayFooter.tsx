@@ -15,6 +15,7 @@ import { isUnreachable } from '@/services/failures';
 import { useIsOnline } from '@/state/connectionStore';
 import { useUserId } from '@/state/sessionStore';
 
+import { FooterNote } from './FooterNote';
 import { LeaveGuard } from './LeaveGuard';
 
 function SameGiftSheet({ payment, show, giveAgain, dismiss }: SameGift) {
@@ -55,24 +56,16 @@ export function PayFooter(props: PayFooterProps) {
   const failure = isUnreachable(error) ? t('pay.notStarted') : error ? errorText(error) : undefined;
   const obstacle = isOnline ? failure : t('pay.offline');
   const name = donorName?.trim().slice(0, NAME_MAX);
-  const note = obstacle ?? (name && t('pay.receiptFor', { name }));
   const label = amountPaise
     ? t('pay.amount', { amount: formatRupees(amountPaise) })
     : t('pay.plain');
 
   return (
     <>
-      {note ? (
-        <AppText
-          role={obstacle ? 'alert' : undefined}
-          aria-live={obstacle ? 'polite' : 'off'}
-          variant="label"
-          color={isOnline && failure ? 'bad' : 'inkSoft'}
-          align="center"
-          maxScale={1.4}
-          testID="pay-note"
-        >
-          {note}
+      <FooterNote text={obstacle} color={isOnline ? 'bad' : 'inkSoft'} testID="pay-note" />
+      {name && !obstacle && !disabled ? (
+        <AppText variant="label" color="inkSoft" align="center" maxScale={1.4}>
+          {t('pay.receiptFor', { name })}
         </AppText>
       ) : null}
       <Button
