@@ -23,5 +23,5 @@ test.each([
 });
 
 test('a hint keeps only the end of a number', () => {
-  expect(contactHintOf('+919876543210')).toBe('******3210');
+  expect(contactHintOf('+919876543210')).toBe('••••••3210');
 });

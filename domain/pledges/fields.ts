@@ -53,4 +53,4 @@ export const contactSchema = z
   });
 
 export const contactHintOf = (contact: string): string =>
-  isUserCode(contact) ? formatUserCode(contact) : `******${contact.slice(-4)}`;
+  isUserCode(contact) ? formatUserCode(contact) : `••••••${contact.slice(-4)}`;

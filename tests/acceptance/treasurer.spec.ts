@@ -38,6 +38,11 @@ test('a treasurer records bolis from the keyboard, loses none to the network, an
   await shown(page, 'back').click();
   await expect(page.getByTestId('totals')).toContainText(/2 pledges.*₹6,200/);
   await page.getByRole('button', { name: /Mohan Lal/ }).click();
+  await page.getByTestId('correct').click();
+  await page.getByTestId('name').fill('Sohan Lal');
+  await page.getByTestId('contact').fill(freshMobile());
+  await page.getByTestId('confirm').click();
+  await page.getByRole('button', { name: /Sohan Lal/ }).click();
   await page.getByTestId('cancel').click();
   await page.getByTestId('confirm').click();
   await expect(page.getByTestId('pledge-entry')).toHaveCount(1);

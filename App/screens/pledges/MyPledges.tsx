@@ -10,6 +10,7 @@ import { totalOutstandingOf } from '@domain/pledges/split';
 import { SignInPrompt } from '@/components/common/SignInPrompt';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
 import { ListPage, type ListPageHead } from '@/components/ui/ListPage';
 import { Inline, Stack } from '@/components/ui/Stack';
 import { EmptyState } from '@/components/ui/States';
@@ -113,12 +114,16 @@ export function MyPledges({ header, ...head }: ListPageHead) {
         }
         footer={
           selection.isOn && (
-            <PayButton
-              pledges={selection.chosen}
-              label={count > 0 ? t('list.paySelected', { count }) : t('list.tickSome')}
-              onLeave={selection.end}
-              testID="pay-selected"
-            />
+            <Inline>
+              <IconButton icon="close" label={t('list.stopSelecting')} onPress={selection.end} />
+              <PayButton
+                pledges={selection.chosen}
+                label={count > 0 ? t('list.paySelected', { count }) : t('list.tickSome')}
+                onLeave={selection.end}
+                testID="pay-selected"
+                style={{ flex: 1 }}
+              />
+            </Inline>
           )
         }
         list={list}

@@ -117,7 +117,7 @@ function PledgePage({ pledge, refetch }: { pledge: Pledge; refetch: () => unknow
             </AppText>
           </Card>
           {isUnpaid(pledge) && <GiveUp pledge={pledge} />}
-          {isDue && <PushOffer />}
+          {isUnpaid(pledge) && <PushOffer />}
           <Adjustments pledge={pledge} />
           <Section title={t('payments')} />
         </>

@@ -104,7 +104,7 @@ it("closes a deleted account's pledges at what was paid, and a refund does not r
     { status: 'cancelled' },
   ]);
   expect(JSON.stringify(both)).not.toMatch(
-    new RegExp(`kanta|\\*|${world.user.id}|${trust.editor.id}`, 'i'),
+    new RegExp(`kanta|•|${world.user.id}|${trust.editor.id}`, 'i'),
   );
   await reversePayment(context, payment.id);
   expect(await stored(partly)).toMatchObject({ status: 'cancelled', paidPaise: 0 });

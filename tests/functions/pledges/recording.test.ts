@@ -41,7 +41,7 @@ it('shows the trust the same, whether or not a number has an account', async () 
   await runTriggers();
   const [first, ...others] = [...answers, ...(await listed())].map(({ id, ...seen }) => seen);
   expect(others).toEqual([first, first, first]);
-  expect(first).toMatchObject({ devoteeName: 'Kanta Devi', contactHint: '******4321' });
+  expect(first).toMatchObject({ devoteeName: 'Kanta Devi', contactHint: '••••••4321' });
 });
 
 it('keeps a pledge for a number until it first signs in, unless it was cancelled or corrected', async () => {
