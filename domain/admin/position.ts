@@ -1,6 +1,5 @@
 import { toLatinDigits } from '../core/digits';
 import { distanceKm, type Point } from '../geo/distance';
-import { locatePincode } from '../geo/pincodes';
 
 /** Wide enough for a desert district, and still catches swapped numbers or another city. */
 export const PIN_WITHIN_KM = 150;
@@ -31,9 +30,8 @@ export const formatPosition = ({ lat, lon }: Point): string =>
 
 const isAroundIndia = ({ lat, lon }: Point): boolean => lat > 6 && lat < 38 && lon > 68 && lon < 98;
 
-/** Where a trust's pin goes: the middle of its pincode, unless it gives a position near there. */
-export function pinOf(pincode: string, position: Point | null): Point | null {
-  const area = locatePincode(pincode);
+/** Where a trust's pin goes: its pincode's `area`, unless it gives a position near there. */
+export function pinOf(area: Point | null, position: Point | null): Point | null {
   // New pincodes are in no table, and must not keep a trust out.
   if (!area) return position && isAroundIndia(position) ? position : null;
   const { lat, lon } = position ?? area;

@@ -11,6 +11,7 @@ export const allLinks = defineQuery(trustAdmins, {});
 
 export const placesByStatus = defineQuery(places, { where: [['status', '==']] });
 export const placesByPincode = defineQuery(places, { where: [['pincode', '==']] });
+export const postsOfPlaces = defineQuery(posts, { where: [['placeId', 'in']] });
 export const registrationsOfMobile = defineQuery(registrations, { where: [['mobile', '==']] });
 
 // Unlike a devotee's lists, these hold a suspended trust's hidden posts and photos too.

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { sectSchema } from '../core/sects';
+import { locatePincode } from '../geo/pincodes';
 import { readPincode } from '../geo/pincodeText';
 import { placeTypes, type Place } from '../places/place';
 import { formatPosition, pinOf, readPosition } from './position';
@@ -40,7 +41,7 @@ export const trustDetailsSchema = typedDetailsSchema
     when: isFilledIn,
   })
   .transform(({ position, description, ...details }, context) => {
-    const pin = pinOf(details.pincode, position);
+    const pin = pinOf(locatePincode(details.pincode), position);
     if (pin) return { ...details, ...pin, description: description || null };
     context.addIssue(
       position
@@ -53,7 +54,7 @@ export type TrustDetails = z.output<typeof trustDetailsSchema>;
 
 export function typedDetailsOf(place: Place): TypedDetails {
   const { name, type, sect, addressText, city, pincode, lat, lon } = place;
-  const middle = pinOf(pincode, null);
+  const middle = locatePincode(pincode);
   // A pin that only stands for the pincode is left empty, so that it follows a corrected pincode.
   const position = middle?.lat === lat && middle.lon === lon ? '' : formatPosition(place);
   const description = place.description ?? '';

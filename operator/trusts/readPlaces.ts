@@ -6,7 +6,9 @@ import { PIN_WITHIN_KM, pinOf, readDegrees } from '@domain/admin/position';
 import { textLimits, typedDetailsSchema, type TrustDetails } from '@domain/admin/trustDetails';
 import { idSchema } from '@domain/core/collections';
 import { sects } from '@domain/core/sects';
+import { locatePincode } from '@domain/geo/pincodes';
 import { readPincode } from '@domain/geo/pincodeText';
+import { remember } from '@domain/panchang/remember';
 import { placeTypes } from '@domain/places/place';
 
 import { cellOf, choiceCell, looseName, textCell } from '../csv/cells';
@@ -65,7 +67,10 @@ const columnsSchema = z.object({
 });
 type Row = z.output<typeof columnsSchema>;
 
-const pinOfRow = ({ pincode, lat, lon }: Row) => pinOf(pincode, lat && lon ? { lat, lon } : null);
+const located = remember((pincode) => ({ area: locatePincode(String(pincode)) }));
+
+const pinOfRow = ({ pincode, lat, lon }: Row) =>
+  pinOf(located(Number(pincode)).area, lat && lon ? { lat, lon } : null);
 
 const rowSchema = columnsSchema.superRefine((row, context) => {
   if (row.type === 'mandir' && !row.sect) context.addIssue('a mandir needs its sect');

@@ -1,11 +1,11 @@
 import { isDeepStrictEqual } from 'node:util';
 
-import { allLinks } from '@domain/admin/queries';
+import { allLinks, postsOfPlaces } from '@domain/admin/queries';
 import { newPlace, type TrustDetails } from '@domain/admin/trustDetails';
 import { places, type Place } from '@domain/places/place';
 
 import type { Context } from '../../functions/src/core/context';
-import { getRows, setRows, updateRow } from '../../functions/src/core/documents';
+import { docRef, getRows, setRows } from '../../functions/src/core/documents';
 import { allRows } from '../../functions/src/core/queries';
 import { refreshCopies } from '../../functions/src/features/admin/copies';
 import { looseName } from '../csv/cells';
@@ -15,7 +15,7 @@ import { printable } from '../table';
 import type { ListedPlace } from './readPlaces';
 
 const READ_AT_ONCE = 500;
-const CHANGED_AT_ONCE = 25;
+const IDS_IN_A_QUERY = 30;
 
 function* inBatches<Item>(items: readonly Item[], size: number): Generator<Item[]> {
   for (let start = 0; start < items.length; start += size) yield items.slice(start, start + size);
@@ -49,6 +49,22 @@ function laidOver(place: Place, { details, hasOwnPin }: ListedPlace): TrustDetai
   return { ...details, lat, lon, description, sect: details.sect ?? place.sect };
 }
 
+async function changePlaces(context: Context, changed: Pick<ListedPlace, 'id' | 'details'>[]) {
+  const { db } = context;
+  const writer = db.bulkWriter({ throttling: false });
+  const updates = changed.map(({ id, details }) => writer.update(docRef(db, places, id), details));
+  await Promise.all([...updates, writer.close()]);
+
+  // Only the few places that once had an admin have posts, which repeat their name and pin.
+  for (const ids of inBatches(
+    changed.map(({ id }) => id),
+    IDS_IN_A_QUERY,
+  )) {
+    const written = await allRows(db, postsOfPlaces, [ids]);
+    for (const id of new Set(written.map((post) => post.placeId))) await refreshCopies(context, id);
+  }
+}
+
 /** New places are approved at once. Of a known one, only what the file describes is changed. */
 export async function writePlaces(context: Context, listed: ListedPlace[]): Promise<ImportTally> {
   const { db } = context;
@@ -71,14 +87,7 @@ export async function writePlaces(context: Context, listed: ListedPlace[]): Prom
 
   const newPlaces = added.map(({ id, details }) => newPlace(id, details, 'approved'));
   await setRows(db, places, newPlaces);
-  for (const batch of inBatches(changed, CHANGED_AT_ONCE)) {
-    await Promise.all(
-      batch.map(async ({ id, details }) => {
-        await updateRow(db, places, id, details);
-        await refreshCopies(context, id);
-      }),
-    );
-  }
+  await changePlaces(context, changed);
 
   return {
     added: added.length,

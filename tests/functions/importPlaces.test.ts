@@ -1,5 +1,6 @@
 import { beforeEach, expect, test } from '@jest/globals';
 
+import { adminCalls } from '@domain/admin/calls';
 import { places } from '@domain/places/place';
 
 import { getRow } from '../../functions/src/core/documents';
@@ -7,7 +8,7 @@ import { testBackend } from '../support/backend';
 import { makeAdmin } from '../support/makers';
 import { operate, tempFile } from '../support/operator';
 
-const { context, dump, reset } = testBackend();
+const { context, call, dump, reset } = testBackend();
 const file = [
   'id,name,type,sect,address,city,pincode,lat,lon,description',
   'mandir,Shantinath Mandir,mandir,digambar,4 Namuna Marg,Jaipur,302001,26.9205,75.8082,Built in 1890.',
@@ -54,6 +55,15 @@ test('a page that admins keep is left alone, and the operator is told', async ()
   const { output } = await importFiles(file.replace('4 Namuna', '40 Namuna'));
   expect(output).toContain('mandir (Shantinath Mandir) was left as its admins keep it.');
   expect(await mandir()).toMatchObject({ addressText: '4 Namuna Marg' });
+});
+
+test('a new name reaches the posts that a former admin wrote', async () => {
+  const admin = await makeAdmin(context, 'mandir');
+  const draft = { kind: 'news', title: 'News', body: 'Text', startsAt: null, endsAt: null };
+  await call(adminCalls, 'savePost', { placeId: 'mandir', id: 'post', draft }, admin.id);
+  await operate(context, 'trusts', 'unlink', 'mandir', admin.userCode);
+  await importFiles(file.replace('Shantinath', 'Naya'));
+  expect((await dump())['posts/post']).toMatchObject({ placeName: 'Naya Mandir' });
 });
 
 test('one bad row, a place in two files or a reused id writes nothing', async () => {

@@ -3,11 +3,10 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Picture } from '@domain/places/photo';
 
-import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
-import { Stack } from '@/components/ui/Stack';
 import { corners, gaps } from '@/theme/metrics';
 
+import { Labelled } from './Labelled';
 import { PicturePicker, type PicturePickerProps } from './PicturePicker';
 import { StoredPicture } from './StoredPicture';
 
@@ -20,10 +19,7 @@ interface PictureFieldProps extends Pick<PicturePickerProps, 'label' | 'target' 
 export function PictureField({ label, value, onChange, ...picker }: PictureFieldProps) {
   const { t } = useTranslation('admin');
   return (
-    <Stack gap="xs">
-      <AppText variant="strong" size={14}>
-        {label}
-      </AppText>
+    <Labelled label={label}>
       {value && (
         <View testID="picture-preview">
           <StoredPicture picture={value} label={t('picture.chosen')} style={styles.preview} />
@@ -43,7 +39,7 @@ export function PictureField({ label, value, onChange, ...picker }: PictureField
         onUploaded={onChange}
         {...picker}
       />
-    </Stack>
+    </Labelled>
   );
 }
 

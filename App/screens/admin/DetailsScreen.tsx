@@ -7,6 +7,7 @@ import { sects } from '@domain/core/sects';
 import { placeTypes, type Place } from '@domain/places/place';
 
 import { AdminsOnly } from '@/components/common/AdminsOnly';
+import { Labelled } from '@/components/common/Labelled';
 import { Button } from '@/components/ui/Button';
 import { ChipGroup } from '@/components/ui/Chip';
 import { FormField } from '@/components/ui/FormField';
@@ -16,7 +17,6 @@ import { useTrustChange } from '@/hooks/admin/useTrustChange';
 import type { ScreenProps } from '@/navigation/routes';
 
 import { FormPage } from './FormPage';
-import { Labelled } from './Labelled';
 
 function DetailsForm({ place, isOwner }: { place: Place; isOwner: boolean }) {
   const { t } = useTranslation(['admin', 'common', 'places', 'profile']);

@@ -6,9 +6,9 @@ import type { PostDraft } from '@domain/admin/postDraft';
 import { HOUR, INDIA_ZONE } from '@domain/core/time';
 import { instantAt, wallClock } from '@domain/panchang/zone';
 
+import { Labelled } from '@/components/common/Labelled';
 import { Button } from '@/components/ui/Button';
 
-import { Labelled } from './Labelled';
 import { MomentPicker } from './MomentPicker';
 
 const tomorrowAtNine = () =>
