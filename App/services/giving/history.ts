@@ -8,8 +8,9 @@ import {
 } from '@domain/payments/queries';
 
 import { readDocument } from '../firebase/documents';
+import { watchRows } from '../firebase/listeners';
 import type { Cursor, RowPage } from '../firebase/pages';
-import { readPage, watchRows } from '../firebase/queries';
+import { readPage } from '../firebase/queries';
 
 const PAGE_SIZE = 20;
 
