@@ -32,10 +32,11 @@ export interface Panchang extends LunarMonth {
 function limbAt(instant: number, motion: Motion, parts: number): Limb {
   const time = toSkyTime(instant);
   const width = 360 / parts;
-  const count = Math.floor(motion.at(time) / width);
+  const angle = motion.at(time);
+  const count = Math.floor(angle / width);
   return {
     number: cyclic(count, parts) + 1,
-    endsAt: toInstant(timeOfReaching(motion, (count + 1) * width, time)),
+    endsAt: toInstant(timeOfReaching(motion, (count + 1) * width, time, angle)),
   };
 }
 

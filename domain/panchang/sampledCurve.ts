@@ -12,20 +12,24 @@ export function sampledCurve(
   const sample = remember((index) => exact(index * step));
 
   const newtonCoefficients = remember((first) => {
-    const coefficients: number[] = [];
+    const found: number[] = [];
     for (let index = 0; index < points; index++) {
       let difference = sample(first + index);
       for (let order = 0; order < index; order++) {
-        difference = (difference - (coefficients[order] ?? 0)) / (index - order);
+        difference = (difference - (found[order] ?? 0)) / (index - order);
       }
-      coefficients.push(difference);
+      found.push(difference);
     }
-    return coefficients;
+    return found;
   });
+
+  // A search asks about the same stretch several times running.
+  let lastFirst = NaN;
+  let coefficients: number[] = [];
 
   return (x) => {
     const first = Math.floor(x / step) - points / 2 + 1;
-    const coefficients = newtonCoefficients(first);
+    if (first !== lastFirst) coefficients = newtonCoefficients((lastFirst = first));
     const offset = x / step - first;
     let value = 0;
     for (let order = points - 1; order >= 0; order--) {

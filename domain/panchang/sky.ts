@@ -101,11 +101,17 @@ export const meanTimeOfElongation = (angle: number): SkyTime =>
   (angle - MEAN_MOON.atEpoch + MEAN_SUN.atEpoch) / elongation.perDay;
 
 /** When the motion reaches `angle`, by the secant method from a time within a day or two. */
-export function timeOfReaching(motion: Motion, angle: number, near: SkyTime): SkyTime {
+export function timeOfReaching(
+  motion: Motion,
+  angle: number,
+  near: SkyTime,
+  angleThen = motion.at(near),
+): SkyTime {
   let time = near;
-  let reached = motion.at(time);
+  let reached = angleThen;
   let step = (angle - reached) / motion.perDay;
-  while (Math.abs(step) > 1e-5) {
+  // A last step of under five seconds leaves an error of well under one.
+  while (Math.abs(step) > 5e-5) {
     time += step;
     const next = motion.at(time);
     step *= (angle - next) / (next - reached);
