@@ -23,7 +23,7 @@ export function createFakePush({ folder, print }: Options): FakePush {
       const devices = [...new Map(owners.read())];
       const tokens = devices.flatMap(([token, owner]) => (owner === userId ? token : []));
       pushes.append({ ...payload, userId, tokens });
-      print(`Push to ${userId}: ${payload.title} (${payload.link})`);
+      if (tokens.length > 0) print(`Push to ${userId}: ${payload.title} (${payload.link})`);
     },
     sent: (userId) => pushes.read().filter((push) => !userId || push.userId === userId),
   };

@@ -1,7 +1,7 @@
-import { context } from 'esbuild';
+import { context, stop } from 'esbuild';
 
 import { ROOT } from '../stack';
-import { Obstacle } from './lifecycle';
+import { Obstacle, onStop } from './lifecycle';
 
 /** The emulator reloads the functions whenever this bundle is written again. */
 export async function bundleFunctions({ watch }: { watch: boolean }): Promise<void> {
@@ -15,6 +15,7 @@ export async function bundleFunctions({ watch }: { watch: boolean }): Promise<vo
     // The CLI finds the functions in a process to which it passes no environment.
     banner: { js: "process.env.METADATA_SERVER_DETECTION = 'none';" },
   });
+  onStop(stop);
   await bundler.rebuild().catch(() => {
     throw new Obstacle('The functions do not compile.');
   });
