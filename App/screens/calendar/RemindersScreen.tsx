@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
@@ -17,6 +18,9 @@ import { eveningHours, sunsetLeads, type ReminderChoices } from '@domain/panchan
 import { instantAt } from '@domain/panchang/zone';
 
 import { PlacePrompt, TraditionPrompt } from './Prompts';
+
+/** From Android 14 a reminder can come an hour late, unless the user allows exact alarms. */
+const needsAlarmPermission = Platform.OS === 'android' && Platform.Version >= 34;
 
 const change = (changes: Partial<ReminderChoices>) =>
   useCalendarStore.setState(({ reminders }) => ({ reminders: { ...reminders, ...changes } }));
@@ -81,6 +85,16 @@ export function RemindersScreen() {
             onChange={(minutesBeforeSunset) => change({ minutesBeforeSunset })}
             testID="sunset-lead"
           />
+        )}
+        {choices.sunset && needsAlarmPermission && (
+          <Notice text={t('reminders.onTime')}>
+            <Button
+              compact
+              kind="outline"
+              label={t('reminders.openSettings')}
+              onPress={permission.openSettings}
+            />
+          </Notice>
         )}
       </Section>
       <AppText variant="caption" color="inkSoft">
