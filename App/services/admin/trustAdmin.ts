@@ -3,8 +3,9 @@ import { linksOfUser, ownPhotos, ownPosts } from '@domain/admin/queries';
 import type { TrustAdmin } from '@domain/places/trustAdmin';
 
 import { callServer } from '../firebase/calls';
+import { watchRows } from '../firebase/listeners';
 import type { Cursor } from '../firebase/pages';
-import { readPage, watchRows } from '../firebase/queries';
+import { readPage } from '../firebase/queries';
 
 const MOST_TRUSTS = 100;
 const PAGE_SIZE = 20;
