@@ -1,5 +1,6 @@
 import type { Firestore } from 'firebase-admin/firestore';
 
+import { onShelf } from '@domain/jinvani/library';
 import { catalogueEntrySchema, texts, textSections, type Edition } from '@domain/jinvani/published';
 import type { SacredText } from '@domain/jinvani/text';
 
@@ -49,7 +50,7 @@ export async function publishTexts(
   if (new Set([...versions.keys(), ...given.map(({ id }) => id)]).size > MAX_TEXTS) {
     throw new OperatorError(`The library holds at most ${MAX_TEXTS} texts. Nothing was written.`);
   }
-  const outcomeOf = ({ head }: Edition): keyof ImportTally => {
+  const outcomeOf = ({ head }: Edition) => {
     if (!versions.has(head.id)) return 'added';
     return versions.get(head.id) === head.version ? 'unchanged' : 'changed';
   };
@@ -66,7 +67,10 @@ export async function publishTexts(
       print?.(`[${start + index + 1}/${given.length}] ${id}: ${outcome} (verses: ${verseCount})`);
     }
   }
-  return tally;
+  const notes = given
+    .filter(({ id }) => onShelf(id) && !versions.has(id))
+    .map(({ id }) => `${id} now replaces the text of that id that comes with the app.`);
+  return { ...tally, notes };
 }
 
 export async function withdrawText(db: Firestore, id: string): Promise<void> {

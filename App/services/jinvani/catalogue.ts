@@ -1,5 +1,6 @@
 import { Refusal } from '@domain/core/refusal';
 import type { Sect } from '@domain/core/sects';
+import type { LibraryEntry } from '@domain/jinvani/library';
 import {
   CATALOGUE_ID,
   catalogueHeads,
@@ -13,6 +14,7 @@ import { isOnline, useConnection } from '@/state/connectionStore';
 import { updateLibrary, useLibraryStore } from '@/state/libraryStore';
 import { useReadingLists } from '@/state/readingStore';
 
+import { isUnreachable } from '../failures';
 import { readDocument } from '../firebase/documents';
 import { keepCataloguePage, restoreLibrary } from './phoneCopies';
 import { setSaved } from './texts';
@@ -38,12 +40,23 @@ export async function refreshCatalogue(): Promise<void> {
   if (pages.some((page) => !kept.includes(page))) updateLibrary({ pages });
 }
 
+function isDue(entry: LibraryEntry): boolean {
+  const transfer = useLibraryStore.getState().transfers[entry.id];
+  // One is under way, or has failed for a cause that trying again will not cure.
+  if (transfer && !('error' in transfer && isUnreachable(transfer.error))) return false;
+  if (entry.keptIn === 'online') return useReadingLists.getState().paath.includes(entry.id);
+  return entry.isOutdated;
+}
+
 /** Fetches the operator's corrections, and any text that joined the daily paath while offline. */
 export async function refreshCopies(sect: Sect): Promise<void> {
-  for (const entry of useLibraryStore.getState().entries ?? []) {
-    if (!isOnline(useConnection.getState())) return;
-    const isAwaited =
-      entry.keptIn === 'online' && useReadingLists.getState().paath.includes(entry.id);
-    if ((entry.isOutdated || isAwaited) && isForSect(entry, sect)) await setSaved(entry.id, true);
+  const tried = new Set<string>();
+  while (isOnline(useConnection.getState())) {
+    const due = useLibraryStore
+      .getState()
+      .entries?.find((entry) => !tried.has(entry.id) && isForSect(entry, sect) && isDue(entry));
+    if (!due) return;
+    tried.add(due.id);
+    await setSaved(due.id, true);
   }
 }

@@ -31,13 +31,25 @@ function publish(id, ...sections) {
     sampleText(id, [], { sections: sections.map((verses) => ({ verses })) }),
   );
   for (const row of [edition.head, ...edition.sections]) mockServer.documents.set(row.id, row);
+  const { version } = edition.head;
+  mockServer.documents.set('jinvani', { pageVersions: [version] });
+  mockServer.documents.set('jinvani-0', {
+    id: 'jinvani-0',
+    version,
+    bytes: 0,
+    entries: [edition.head],
+  });
 }
 
 function launch() {
   jest.resetModules();
   const { openText, setSaved } = jest.requireActual('./texts');
   const { useLibraryStore } = jest.requireActual('@/state/libraryStore');
+  const { refreshCatalogue, refreshCopies } = jest.requireActual('./catalogue');
   return {
+    // Each screen that is open asks for the corrections.
+    refresh: () =>
+      refreshCatalogue().then(() => Promise.all([refreshCopies('other'), refreshCopies('other')])),
     read: async (id) => versesOf(await openText(id)).map((verse) => verse.text),
     async keep(id, isSaved = true) {
       await setSaved(id, isSaved);
@@ -58,10 +70,18 @@ beforeEach(async () => {
 
 test('a correction downloads only the section that changed, and leaves nothing of the old one', async () => {
   publish('text', ['एक'], ['द्वि'], ['तीन']);
-  expect(await app.keep('text')).toBe('done');
+  await app.refresh();
   expect(await launch().read('text')).toEqual(['एक', 'द्वि', 'तीन']);
-  expect(mockServer.reads).toHaveLength(2);
-  expect(mockPhone.rows.size).toBe(4);
+  expect(mockServer.reads.splice(0)).toEqual([
+    'jinvani',
+    'jinvani-0',
+    'text',
+    expect.stringMatching(/^text_/),
+  ]);
+  expect([...mockPhone.rows.keys()].filter((key) => key.includes('/sections/'))).toHaveLength(3);
+
+  await launch().refresh();
+  expect(mockServer.reads).toEqual(['jinvani']);
 });
 
 test.each([

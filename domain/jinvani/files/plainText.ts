@@ -1,7 +1,8 @@
 import { toLatinDigits } from '../../core/digits';
 import type { SacredText } from '../text';
-import { readChoice, readHeaderLine } from './headerLines';
-import { BadTextFile, textFromForm } from './textForm';
+import { readChoice } from './choices';
+import { readHeaderLine } from './headerLines';
+import { BadTextFile, textFromForm, tidyLine } from './textForm';
 
 const PREAMBLE_LINES = 4;
 
@@ -125,7 +126,7 @@ function numberingOf(sections: TypedSection[]): SacredText['numbering'] {
 export function parsePlainText(file: string): SacredText {
   const lines = file
     .split(/\r\n|[\r\n]/)
-    .map((text, index) => ({ number: index + 1, text: text.replace(/[\s\u200b]+/g, ' ').trim() }));
+    .map((text, index) => ({ number: index + 1, text: tidyLine(text) }));
   const { fields, body } = readHeader(lines);
   const sections = readBody(body);
   return textFromForm({

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { toLatinDigits } from '../../core/digits';
 import { languageSchema } from '../../core/languages';
 import { type Script, splitByScript } from '../../core/scripts';
 import { convertScript } from '../letters/convert';
@@ -11,6 +12,7 @@ import {
   textSects,
   versesOf,
 } from '../text';
+import { readChoice } from './choices';
 
 const MAX_VERSES = 20_000;
 const MAX_SECTIONS = 500;
@@ -19,11 +21,13 @@ const MAX_VERSE_LETTERS = 4000;
 /** Says what is wrong with a file, in words for the operator. */
 export class BadTextFile extends Error {}
 
+export const tidyLine = (line: string): string => line.replace(/[\s\p{Cc}\u200b]+/gu, ' ').trim();
+
 const tidy = (typed: string): string =>
   typed
     .normalize('NFC')
     .split(/[\r\n]+/)
-    .map((line) => line.replace(/[\s\u200b]+/g, ' ').trim())
+    .map(tidyLine)
     .filter(Boolean)
     .join('\n');
 
@@ -38,7 +42,12 @@ const words = (most: number) =>
     .max(most, `is longer than ${most} letters`)
     .refine((text) => !lostLetters.test(text), 'has lost its letters; save the original as UTF-8');
 const name = words(120);
+const optionalName = z.preprocess((typed) => typed || null, name.nullable()).default(null);
 const passage = words(MAX_VERSE_LETTERS);
+
+const asTyped = <Schema extends z.ZodType>(read: (typed: string) => unknown, schema: Schema) =>
+  z.preprocess((given) => (typeof given === 'string' ? read(given) : given), schema);
+const readNumber = (typed: string): number => parseInt(toLatinDigits(typed), 10);
 
 const verseForm = z.preprocess(
   (verse) => (typeof verse === 'string' ? { text: verse } : verse),
@@ -49,7 +58,7 @@ const verseForm = z.preprocess(
 );
 
 const sectionForm = z.object({
-  title: name.nullable().default(null),
+  title: optionalName,
   verses: z.array(verseForm).min(1, 'is empty'),
 });
 
@@ -70,13 +79,13 @@ const textForm = z.object({
   title: name,
   titleLatin: name.optional(),
   aliases: z.array(words(60)).max(10, 'has more than 10 names').default([]),
-  author: name.nullable().default(null),
-  authorNative: name.nullable().default(null),
-  century: z.int().min(1).max(21).nullable().default(null),
-  category: z.enum(categories),
-  sect: z.enum(textSects),
-  recension: textDetailsSchema.shape.recension.default(null),
-  language: z.enum(textLanguages),
+  author: optionalName,
+  authorNative: optionalName,
+  century: asTyped(readNumber, z.int().min(1).max(21).nullable()).default(null),
+  category: asTyped(readChoice, z.enum(categories)),
+  sect: asTyped(readChoice, z.enum(textSects)),
+  recension: asTyped(readChoice, textDetailsSchema.shape.recension).default(null),
+  language: asTyped(readChoice, z.enum(textLanguages)),
   numbering: textDetailsSchema.shape.numbering.default('continuous'),
   modelWrittenMeanings: z.boolean().default(false),
   source: sourceForm,

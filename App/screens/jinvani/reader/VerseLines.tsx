@@ -25,7 +25,14 @@ export function VerseLines({ text, typesetting }: { text: string; typesetting: T
       {lines.map((line, index) => (
         <View key={index} style={[styles.line, { columnGap: size / 3 }]}>
           {halvesOf(line).map((half, side) => (
-            <AppText key={side} variant="reading" align="center" size={size} maxScale={maxScale}>
+            <AppText
+              key={side}
+              variant="reading"
+              align="center"
+              size={size}
+              maxScale={maxScale}
+              style={styles.half}
+            >
               {half}
             </AppText>
           ))}
@@ -36,5 +43,6 @@ export function VerseLines({ text, typesetting }: { text: string; typesetting: T
 }
 
 const styles = StyleSheet.create({
+  half: { maxWidth: '100%' },
   line: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
 });
