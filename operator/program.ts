@@ -56,6 +56,10 @@ export async function runOperator(args: readonly string[], terminal: Terminal): 
 }
 
 export async function runInThisProcess(connect: Terminal['connect']): Promise<void> {
+  // A reader such as `head` may stop before the output does.
+  process.stdout.on('error', (error: NodeJS.ErrnoException) => {
+    if (error.code !== 'EPIPE') throw error;
+  });
   const terminal = { connect, print: console.log, printError: console.error };
   process.exitCode = await runOperator(process.argv.slice(2), terminal);
 }

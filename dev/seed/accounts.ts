@@ -31,7 +31,7 @@ export const seededUsers: Record<LoginName, User> = {
 
 function ticketsOfDevotee(now: number): SupportTicket[] {
   const writer = { userId: logins.devotee.uid, mobile: null, language: 'en' } as const;
-  const answer = 'Jai Jinendra. Open the Daan tab and tap Yearly statements: each year is one PDF.';
+  const answer = 'Jai Jinendra. Open the Daan tab and tap Yearly statement: each year is one PDF.';
   return [
     {
       ...writer,
