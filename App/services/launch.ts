@@ -16,5 +16,7 @@ export async function prepareLaunch(outside: Outside): Promise<void> {
   watchNetwork();
   await loadStoredState();
   const { regular, strong, heading } = typefaces[scriptOfLanguage[useSettings.getState().language]];
-  await Promise.all([...[regular, strong, heading].map(loadFont), startTranslating()]);
+  // They load beside the first render; until then the system's own font serves.
+  [regular, strong, heading].forEach(loadFont);
+  await startTranslating();
 }
