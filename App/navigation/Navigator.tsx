@@ -1,7 +1,9 @@
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { use, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { FlashMessage } from '@/components/ui/FlashMessage';
+import { ExtraTextScale, TextScale } from '@/hooks/useTextScale';
 import { SchemeContext, useColors } from '@/theme/useColors';
 
 import { BackgroundWork } from './BackgroundWork';
@@ -11,6 +13,7 @@ import { RootStack } from './RootStack';
 export function Navigator({ onShown }: { onShown: () => void }) {
   const colors = useColors();
   const [hasPainted, setHasPainted] = useState(false);
+  const textScale = useWindowDimensions().fontScale * use(ExtraTextScale);
   const theme: Theme = {
     fonts: DefaultTheme.fonts,
     dark: use(SchemeContext) === 'dark',
@@ -34,8 +37,10 @@ export function Navigator({ onShown }: { onShown: () => void }) {
         requestAnimationFrame(() => setTimeout(() => setHasPainted(true)));
       }}
     >
-      <RootStack />
-      <FlashMessage />
+      <TextScale value={textScale}>
+        <RootStack />
+        <FlashMessage />
+      </TextScale>
       {hasPainted && <BackgroundWork />}
     </NavigationContainer>
   );

@@ -1,14 +1,16 @@
-import { Children, use, type ReactNode } from 'react';
+import { Children, type ReactNode } from 'react';
 import { Text, type TextProps, type TextStyle } from 'react-native';
 
 import { splitByScript, type ScriptRun } from '@domain/core/scripts';
 
 import { useFont } from '@/hooks/useFont';
-import { ExtraTextScale } from '@/hooks/useTextScale';
+import { useTextScale } from '@/hooks/useTextScale';
 import type { ColorName } from '@/theme/colors';
 import { leadingOf, textStyles, type TextVariant } from '@/theme/textStyles';
 import { typefaces, type Face } from '@/theme/typefaces';
 import { useColors } from '@/theme/useColors';
+
+import { useAlertSpeech } from './useAlertSpeech';
 
 export interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -44,7 +46,8 @@ export function AppText(props: AppTextProps) {
   } = props;
   const look = textStyles[variant];
   const parts = Children.toArray(children);
-  const runs = splitByScript(parts.filter(isWords).join(''));
+  const words = parts.filter(isWords).join('');
+  const runs = splitByScript(words);
   const script = runs[0]?.script ?? 'latin';
   const leading = Math.max(
     leadingOf(script, look.face),
@@ -52,8 +55,7 @@ export function AppText(props: AppTextProps) {
   );
   const narrowing = script === 'tamil' && look.face === 'heading' ? TAMIL_HEADING : 1;
   const fontSize = (size ?? look.size) * narrowing;
-  const limit = maxScale ?? look.maxScale;
-  const scale = Math.min(use(ExtraTextScale), limit);
+  const scale = Math.min(useTextScale(), maxScale ?? look.maxScale);
   const own: TextStyle = {
     color: useColors()[color],
     fontFamily: useFont(typefaces[script][look.face]),
@@ -62,9 +64,18 @@ export function AppText(props: AppTextProps) {
     textAlign: align,
     flexShrink: 1,
   };
+  useAlertSpeech(rest.role === 'alert' && words);
 
   return (
-    <Text maxFontSizeMultiplier={limit} style={[own, style]} {...rest}>
+    <Text
+      // Android's own scaling sets no limit on the line height, and from Android 14 grows it less
+      // than the letters, which clips their vowel marks.
+      allowFontScaling={false}
+      // A phone's Text does not read `aria-live`.
+      accessibilityLiveRegion={rest['aria-live'] === 'polite' ? 'polite' : undefined}
+      style={[own, style]}
+      {...rest}
+    >
       {runs.length > 1 && parts.every(isWords)
         ? runs.map((run, index) => <Run key={index} run={run} face={look.face} />)
         : children}

@@ -1,11 +1,11 @@
-import { use, useState, type Ref } from 'react';
+import { useState, type Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import MaskInput, { type Mask } from 'react-native-mask-input';
 
 import { splitByScript } from '@domain/core/scripts';
 
 import { useFont } from '@/hooks/useFont';
-import { ExtraTextScale } from '@/hooks/useTextScale';
+import { useTextScale } from '@/hooks/useTextScale';
 import { corners, gaps } from '@/theme/metrics';
 import { typefaces } from '@/theme/typefaces';
 import { useColors } from '@/theme/useColors';
@@ -36,14 +36,16 @@ export function Field(props: FieldProps) {
   const script = splitByScript(input.value || input.placeholder || '')[0]?.script ?? 'latin';
   const fontFamily = useFont(typefaces[script][large ? 'strong' : 'regular']);
   const [size, maxScale] = large ? [24, 1.4] : [16, 2];
-  const fontSize = size * Math.min(use(ExtraTextScale), maxScale);
+  const fontSize = size * Math.min(useTextScale(), maxScale);
   const edge = error ? colors.bad : isFocused ? colors.brand : colors.fieldLine;
   const note = error || hint;
 
   const inputProps: TextInputProps = {
     'aria-label': label,
     placeholderTextColor: colors.inkSoft,
-    maxFontSizeMultiplier: maxScale,
+    allowFontScaling: false,
+    // It grows with its text. iOS would leave one that scrolls by itself under the keyboard.
+    scrollEnabled: input.multiline ? false : undefined,
     ...input,
     style: [
       styles.input,

@@ -9,6 +9,7 @@ import { useColors } from '@/theme/useColors';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Inline, Stack } from './Stack';
+import { useAlertSpeech } from './useAlertSpeech';
 
 const icons: Record<Tone, IconName> = {
   brand: 'information-circle-outline',
@@ -31,6 +32,7 @@ export function Notice({ text, tone = 'info', icon = icons[tone], children, test
   const { ink, ground } = tones[tone];
   const backgroundColor = useColors()[ground];
   const isLargeText = useLargeText();
+  useAlertSpeech(tone === 'bad' && text);
   return (
     <Inline
       role={tone === 'bad' ? 'alert' : undefined}
