@@ -1,5 +1,5 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
-import { use, useState } from 'react';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { use, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 
@@ -8,33 +8,50 @@ import { Sheet } from '@/components/ui/Sheet';
 import type { DatePickerProps } from '@/services/device/types';
 import { SchemeContext } from '@/theme/useColors';
 
-/** Android's picker is a dialog of its own; iOS's is a plain view, so it gets a sheet. */
-export function SystemDatePicker(props: DatePickerProps) {
-  const { label, mode, earliest, latest, onPick, onClose } = props;
-  const { t, i18n } = useTranslation();
-  const scheme = use(SchemeContext);
-  const [value, setValue] = useState(props.value);
-  const shared = { mode, value, minimumDate: earliest, maximumDate: latest };
-  const finish = (picked: Date) => {
-    onClose();
-    onPick(picked);
-  };
+function finish({ onClose, onPick }: DatePickerProps, picked: Date): void {
+  onClose();
+  onPick(picked);
+}
 
-  if (Platform.OS === 'android') {
-    return (
-      <DateTimePicker {...shared} onValueChange={(_, date) => finish(date)} onDismiss={onClose} />
-    );
-  }
+/** Opened once: the library's component would put the first date back whenever its parent renders. */
+function AndroidDialog(props: DatePickerProps) {
+  const [{ mode, value, earliest, latest }] = useState(props);
+  const pick = useEffectEvent((picked: Date) => finish(props, picked));
+  const close = useEffectEvent(props.onClose);
+
+  useEffect(() => {
+    DateTimePickerAndroid.open({
+      mode,
+      value,
+      minimumDate: earliest,
+      maximumDate: latest,
+      onValueChange: (_, picked) => pick(picked),
+      onDismiss: () => close(),
+    });
+    return () => void DateTimePickerAndroid.dismiss(mode);
+  }, [mode, value, earliest, latest]);
+  return null;
+}
+
+function IosWheels(props: DatePickerProps) {
+  const { t, i18n } = useTranslation();
+  const [value, setValue] = useState(props.value);
   return (
-    <Sheet title={label} onClose={onClose}>
+    <Sheet title={props.label} onClose={props.onClose}>
       <DateTimePicker
-        {...shared}
+        mode={props.mode}
+        value={value}
+        minimumDate={props.earliest}
+        maximumDate={props.latest}
         display="spinner"
         locale={i18n.language}
-        themeVariant={scheme}
-        onValueChange={(_, date) => setValue(date)}
+        themeVariant={use(SchemeContext)}
+        onValueChange={(_, picked) => setValue(picked)}
+        style={{ alignSelf: 'center' }}
       />
-      <Button label={t('done')} onPress={() => finish(value)} />
+      <Button label={t('done')} onPress={() => finish(props, value)} />
     </Sheet>
   );
 }
+
+export const SystemDatePicker = Platform.OS === 'android' ? AndroidDialog : IosWheels;

@@ -8,6 +8,7 @@ import { useFlash } from '@/state/flashStore';
 import { corners, gaps, PAGE_PADDING, TAB_BAR_HEIGHT } from '@/theme/metrics';
 import { useColors } from '@/theme/useColors';
 
+import { AboveKeyboard } from './AboveKeyboard';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Inline } from './Stack';
@@ -15,7 +16,7 @@ import { Inline } from './Stack';
 export function FlashMessage() {
   const { message } = useFlash();
   const backgroundColor = useColors().ink;
-  const bottom = useSafeAreaInsets().bottom + TAB_BAR_HEIGHT + gaps.xl;
+  const marginBottom = useSafeAreaInsets().bottom + TAB_BAR_HEIGHT + gaps.xl;
 
   useEffect(() => {
     if (!message) return;
@@ -26,20 +27,24 @@ export function FlashMessage() {
 
   if (!message) return null;
   return (
-    <Inline role="status" style={[styles.message, { bottom, backgroundColor }]} testID="flash">
-      <Icon name="checkmark-circle" color="page" />
-      <AppText color="page">{message.text}</AppText>
-    </Inline>
+    <AboveKeyboard style={[StyleSheet.absoluteFill, styles.layer]}>
+      <Inline
+        role="status"
+        style={[styles.message, { marginBottom, backgroundColor }]}
+        testID="flash"
+      >
+        <Icon name="checkmark-circle" color="page" />
+        <AppText color="page">{message.text}</AppText>
+      </Inline>
+    </AboveKeyboard>
   );
 }
 
 const styles = StyleSheet.create({
+  layer: { justifyContent: 'flex-end', pointerEvents: 'none' },
   message: {
-    position: 'absolute',
-    left: PAGE_PADDING,
-    right: PAGE_PADDING,
+    marginHorizontal: PAGE_PADDING,
     padding: gaps.md,
     borderRadius: corners.field,
-    pointerEvents: 'none',
   },
 });

@@ -1,12 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { gaps, PAGE_PADDING } from '@/theme/metrics';
 import { useColors } from '@/theme/useColors';
 
+import { AboveKeyboard } from './AboveKeyboard';
 import { AppText } from './AppText';
 import { Backdrop } from './Backdrop';
 import { IconButton } from './IconButton';
@@ -20,7 +22,7 @@ export interface PageFrameProps {
   barTitle?: string;
   /** Stays in view above the keyboard. Keep it to the main button and a line. */
   footer?: ReactNode;
-  /** In place of leaving the screen, for one with steps. */
+  /** What both back buttons do in place of leaving, on a screen with steps. */
   onBack?: () => void;
   /** Without the wash and the discs. */
   plain?: boolean;
@@ -46,14 +48,10 @@ export function PageFrame(props: PageFrameProps & { children: ReactNode }) {
   const colors = useColors();
   const paddingTop = useSafeAreaInsets().top;
   const hasBar = useIsPushed() || onBack !== undefined;
+  useAndroidBack(onBack);
 
   return (
-    // Android draws edge to edge and no longer resizes for the keyboard, so both platforms pad.
-    <KeyboardAvoidingView
-      behavior="padding"
-      style={[styles.fill, { paddingTop, backgroundColor: colors.page }]}
-      testID={testID}
-    >
+    <AboveKeyboard style={{ paddingTop, backgroundColor: colors.page }} testID={testID}>
       {!plain && <Backdrop />}
       <OfflineBanner />
       {hasBar && (
@@ -89,7 +87,7 @@ export function PageFrame(props: PageFrameProps & { children: ReactNode }) {
           {footer}
         </Stack>
       ) : null}
-    </KeyboardAvoidingView>
+    </AboveKeyboard>
   );
 }
 

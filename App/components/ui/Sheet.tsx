@@ -1,12 +1,14 @@
-import type { ReactNode } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Modal, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useReducedMotion } from '@/hooks/useReducedMotion';
 import { corners, gaps, PAGE_PADDING } from '@/theme/metrics';
 import { useColors } from '@/theme/useColors';
 
+import { AboveKeyboard } from './AboveKeyboard';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { Inline } from './Stack';
@@ -18,13 +20,35 @@ interface SheetProps {
   testID?: string;
 }
 
+const CLOSING_MS = 550;
+let lastClosedAt = -Infinity;
+
+/** iOS never shows a modal that was asked for while another was still closing. */
+function useTurnToOpen(): boolean {
+  const [hasTurn, setHasTurn] = useState(Platform.OS !== 'ios');
+  useEffect(() => {
+    const wait = Math.max(lastClosedAt + CLOSING_MS - performance.now(), 0);
+    const timer = setTimeout(() => setHasTurn(true), wait);
+    return () => {
+      clearTimeout(timer);
+      lastClosedAt = performance.now();
+    };
+  }, []);
+  return hasTurn;
+}
+
 /** Open for as long as it is mounted. Android's back button and a tap outside both close it. */
 export function Sheet({ title, onClose, children, testID }: SheetProps) {
   const { t } = useTranslation();
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const navigation = useNavigation();
+  // Otherwise it would lie over the screen that a link or a notification opens.
+  useEffect(() => navigation.addListener('blur', () => onClose()), [navigation, onClose]);
+
   return (
     <Modal
+      visible={useTurnToOpen()}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
@@ -32,7 +56,7 @@ export function Sheet({ title, onClose, children, testID }: SheetProps) {
       animationType={useReducedMotion() ? 'none' : 'fade'}
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView behavior="padding" style={{ flex: 1, backgroundColor: colors.scrim }}>
+      <AboveKeyboard style={{ backgroundColor: colors.scrim }}>
         <Pressable
           aria-hidden
           tabIndex={-1}
@@ -53,7 +77,7 @@ export function Sheet({ title, onClose, children, testID }: SheetProps) {
             {children}
           </ScrollView>
         </View>
-      </KeyboardAvoidingView>
+      </AboveKeyboard>
     </Modal>
   );
 }

@@ -10,7 +10,6 @@ import { Card } from '@/components/ui/Card';
 import { Page } from '@/components/ui/Page';
 import { Section } from '@/components/ui/Section';
 import { Inline, Stack } from '@/components/ui/Stack';
-import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { HomePlaceChoice } from '@/components/common/HomePlaceChoice';
 import { TraditionChoice } from '@/components/common/TraditionChoice';
 import { useSettings } from '@/state/settingsStore';
@@ -24,7 +23,6 @@ export function OnboardingScreen() {
   const step = steps.at(-1);
   const goTo = (next: Step) => setSteps([...steps, next]);
   const goBack = () => setSteps(steps.slice(0, -1));
-  useAndroidBack(step && goBack);
 
   if (!step) {
     return (
