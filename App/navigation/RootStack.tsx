@@ -31,7 +31,8 @@ export function RootStack() {
   const animation = useReducedMotion() ? 'none' : 'default';
   return (
     <Stack.Navigator
-      screenOptions={{ headerShown: false, animation }}
+      // From iOS 26 a swipe anywhere goes back, which would take the drag of an idol or a month.
+      screenOptions={{ headerShown: false, animation, fullScreenGestureEnabled: false }}
       screenLayout={({ route, children }) =>
         route.name === 'Tabs' ? children : <PushedScreen>{children}</PushedScreen>
       }

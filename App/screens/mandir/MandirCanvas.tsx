@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { CANVAS_SHAPE, idolIdOf, type Layout, type PlacedIdol } from '@domain/mandir/layout';
 import { tirthankaras, type Lineage } from '@domain/panchang/tirthankaras';
@@ -27,7 +26,7 @@ export function MandirCanvas({ layout, lineage, selectedId, onSelect, onMove }: 
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
       testID={`canvas-${layout.backgroundId}`}
     >
-      <GestureHandlerRootView style={StyleSheet.absoluteFill}>
+      <View style={StyleSheet.absoluteFill}>
         <Shrine backgroundId={layout.backgroundId} />
         {layout.idols.map((idol) => {
           const tirthankar = tirthankaras[lineage].find((each) => idolIdOf(each) === idol.idolId);
@@ -46,7 +45,7 @@ export function MandirCanvas({ layout, lineage, selectedId, onSelect, onMove }: 
             )
           );
         })}
-      </GestureHandlerRootView>
+      </View>
     </View>
   );
 }

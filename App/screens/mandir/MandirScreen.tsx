@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
@@ -28,42 +29,45 @@ export function MandirScreen() {
     );
 
   return (
-    <Page
-      title={t('title')}
-      actions={
-        hasChanges && (
-          <>
-            <IconButton icon="arrow-undo-outline" label={t('undo')} onPress={discard} />
-            <Button
-              compact
-              icon="checkmark"
-              label={t('common:save')}
-              busy={saving.isPending}
-              onPress={() => save(false)}
-              testID="save"
-            />
-          </>
-        )
-      }
-      footer={saving.error && <ErrorNotice error={saving.error} />}
-    >
-      <Loaded query={{ data: layout, error: saved.error, refetch: saved.refetch }}>
-        {(shown) => (
-          <>
-            <MandirEditor layout={shown} onChange={arrange} />
-            <AppText color="inkSoft">{t('how')}</AppText>
-          </>
+    // Around the page, since on Android a scroll view outside it takes every upright drag.
+    <GestureHandlerRootView>
+      <Page
+        title={t('title')}
+        actions={
+          hasChanges && (
+            <>
+              <IconButton icon="arrow-undo-outline" label={t('undo')} onPress={discard} />
+              <Button
+                compact
+                icon="checkmark"
+                label={t('common:save')}
+                busy={saving.isPending}
+                onPress={() => save(false)}
+                testID="save"
+              />
+            </>
+          )
+        }
+        footer={saving.error && <ErrorNotice error={saving.error} />}
+      >
+        <Loaded query={{ data: layout, error: saved.error, refetch: saved.refetch }}>
+          {(shown) => (
+            <>
+              <MandirEditor layout={shown} onChange={arrange} />
+              <AppText color="inkSoft">{t('how')}</AppText>
+            </>
+          )}
+        </Loaded>
+        {saving.data === 'wouldReplace' && (
+          <ConfirmSheet
+            title={t('replace.title')}
+            text={t('replace.text')}
+            confirmLabel={t('replace.confirm')}
+            onConfirm={() => save(true)}
+            onClose={saving.reset}
+          />
         )}
-      </Loaded>
-      {saving.data === 'wouldReplace' && (
-        <ConfirmSheet
-          title={t('replace.title')}
-          text={t('replace.text')}
-          confirmLabel={t('replace.confirm')}
-          onConfirm={() => save(true)}
-          onClose={saving.reset}
-        />
-      )}
-    </Page>
+      </Page>
+    </GestureHandlerRootView>
   );
 }
