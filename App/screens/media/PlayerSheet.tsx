@@ -35,6 +35,7 @@ export function PlayerSheet({ item, onClose }: { item: MediaItem; onClose: () =>
       </Card>
       <Slider
         aria-label={t('position')}
+        accessibilityLabel={t('position')}
         aria-valuemin={0}
         aria-valuemax={item.durationSec}
         aria-valuenow={Math.floor(positionSec)}

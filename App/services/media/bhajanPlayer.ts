@@ -46,31 +46,43 @@ function finish(): void {
 }
 
 function openPlayer(): AudioPlayer {
-  // The lock screen shows its controls only for a player that does not mix with others.
-  void setAudioModeAsync({
-    playsInSilentMode: true,
-    shouldPlayInBackground: true,
-    interruptionMode: 'doNotMix',
-  });
   // In the background, iOS would not give the session back for the next bhajan.
   const opened = createAudioPlayer(null, { keepAudioSessionActive: true });
   opened.addListener('playbackStatusUpdate', follow);
   return opened;
 }
 
+/** Once a sitting: each call makes iOS act on a lock-screen or headphone button one more time. */
+function takeLockScreen(opened: AudioPlayer, title: string): void {
+  // Its controls show only for a player that does not mix with others, and a video undoes that.
+  setAudioModeAsync({
+    playsInSilentMode: true,
+    shouldPlayInBackground: true,
+    interruptionMode: 'doNotMix',
+  }).catch(console.warn);
+  // On Android this also starts the service that keeps it playing with the screen off.
+  opened.setActiveForLockScreen(true, { title }, { showSeekBackward: true, showSeekForward: true });
+}
+
+function start(): void {
+  enter('loading');
+  try {
+    player?.play();
+  } catch {
+    // iOS throws while a phone call holds the speaker.
+    enter('failed');
+  }
+}
+
 export function playBhajan(item: MediaItem, queue: readonly MediaItem[], fromSec = 0): void {
+  const isFirst = usePlayer.getState().current === null;
   player ??= openPlayer();
   resumeAtSec = fromSec;
   usePlayer.setState({ current: item, queue, positionSec: fromSec });
-  enter('loading');
   player.replace({ uri: publicFileAddress(item.storageKey) });
-  // On Android this also starts the service that keeps it playing with the screen off.
-  player.setActiveForLockScreen(
-    true,
-    { title: item.title },
-    { showSeekBackward: true, showSeekForward: true },
-  );
-  player.play();
+  if (isFirst) takeLockScreen(player, item.title);
+  else player.updateLockScreenMetadata({ title: item.title });
+  start();
 }
 
 export function pauseBhajan(): void {
@@ -83,8 +95,7 @@ export function pauseBhajan(): void {
 export function resumeBhajan(): void {
   const { current, queue, phase, positionSec } = usePlayer.getState();
   if (current && phase === 'failed') return playBhajan(current, queue, positionSec);
-  enter('loading');
-  player?.play();
+  start();
 }
 
 export function seekBhajan(positionSec: number): void {
