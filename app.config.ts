@@ -1,5 +1,7 @@
 import type { ExpoConfig } from 'expo/config';
 
+import prompts from './App/i18n/permissionPrompts.json';
+
 const APP_ID = 'app.parvadeep';
 const MAROON = '#741C1C';
 
@@ -13,12 +15,25 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
   ios: { bundleIdentifier: APP_ID, config: { usesNonExemptEncryption: false } },
+  locales: Object.fromEntries(
+    Object.entries(prompts).map(([language, { location, photos }]) => [
+      language,
+      {
+        ios: {
+          NSLocationWhenInUseUsageDescription: location,
+          NSPhotoLibraryUsageDescription: photos,
+        },
+      },
+    ]),
+  ),
   android: {
     package: APP_ID,
     googleServicesFile: process.env.GOOGLE_SERVICES_JSON,
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: MAROON },
     // A backup would carry the sign-in and the donation history to another phone.
     allowBackup: false,
+    // Without it, Android 12 and later may hold a reminder back for an hour, which is past sunset.
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
@@ -37,7 +52,7 @@ const config: ExpoConfig = {
     [
       'expo-image-picker',
       {
-        photosPermission: 'Parvadeep uses the photo that you choose for your ad or your trust.',
+        photosPermission: prompts.en.photos,
         cameraPermission: false,
         microphonePermission: false,
       },
@@ -45,8 +60,7 @@ const config: ExpoConfig = {
     [
       'expo-location',
       {
-        locationWhenInUsePermission:
-          'Parvadeep uses your location for sunrise and sunset, and to find temples near you.',
+        locationWhenInUsePermission: prompts.en.location,
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
         motionUsagePermission: false,

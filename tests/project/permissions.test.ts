@@ -20,6 +20,7 @@ test('Android is asked only for what the app uses', () => {
     'FOREGROUND_SERVICE_MEDIA_PLAYBACK',
     'INTERNET',
     'MODIFY_AUDIO_SETTINGS',
+    'SCHEDULE_EXACT_ALARM',
     'VIBRATE',
   ]);
 });
