@@ -1,3 +1,4 @@
+import { toLatinDigits } from '@domain/core/digits';
 import type { Language } from '@domain/core/languages';
 import { INDIA_ZONE } from '@domain/core/time';
 import { zoneOffset } from '@domain/panchang/zone';
@@ -17,5 +18,6 @@ export function formatInstant(
     // Amounts are in Latin digits in every language, so dates are too.
     new Intl.DateTimeFormat(`${language}-IN-u-nu-latn`, { ...style, timeZone: 'UTC' });
   formatters.set(key, formatter);
-  return formatter.format(instant + zoneOffset(zone, instant));
+  // Hermes on iOS ignores the locale's `nu`.
+  return toLatinDigits(formatter.format(instant + zoneOffset(zone, instant)));
 }

@@ -11,7 +11,7 @@ const checkNetwork = (): Promise<void> => getNetworkStateAsync().then(note, () =
 
 export function watchNetwork(): void {
   void checkNetwork();
-  addNetworkStateListener(note);
-  // A change that happens while the app is suspended sends no event.
+  // Android may tell an app in the background that there is no network, and iOS tells it nothing.
+  addNetworkStateListener((state) => AppState.currentState !== 'background' && note(state));
   AppState.addEventListener('change', (state) => state === 'active' && void checkNetwork());
 }

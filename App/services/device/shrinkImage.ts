@@ -2,7 +2,8 @@ import { Image } from 'react-native-compressor';
 
 export const shrinkImage = (uri: string, maxSide: number): Promise<string> =>
   Image.compress(uri, {
-    compressionMethod: 'manual',
+    // 'manual' would enlarge a small picture, and decode a large one whole: 200 MB for 50 megapixels.
+    compressionMethod: 'auto',
     maxWidth: maxSide,
     maxHeight: maxSide,
     quality: 0.8,
