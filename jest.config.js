@@ -21,10 +21,11 @@ const onNode = (displayName, testMatch, options) => ({
 const onPhone = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
-  testMatch: ['<rootDir>/App/**/*.phone.test.ts?(x)'],
+  testMatch: ['<rootDir>/(App|tests/phone)/**/*.phone.test.ts?(x)'],
+  setupFiles: ['<rootDir>/tests/phone/hermes.js'],
   transform: { '\\.mjs$': '@swc/jest' },
   transformIgnorePatterns: [
-    `/node_modules/(?!@?(react-native|expo|react-navigation|standard-navigation|firebase|${esmOnly}))`,
+    `/node_modules/(?!@?(react-native|expo|react-navigation|standard-navigation|firebase|nanoid|shopify|${esmOnly}))`,
     '/node_modules/(react-native-reanimated/plugin|@react-native/babel-preset)/',
   ],
   moduleNameMapper,
