@@ -67,6 +67,8 @@ describe('towns', () => {
     'Shankheshwar, Gujarat': ['Shankheshwar', 'Sankeswar tirth'],
     'Aurangabad, Bihar': ['Aurangabad, Bihar', 'औरंगाबाद बिहार'],
     // We list no Indic name for these.
+    'Nadiad, Gujarat': ['નડિયાદ'],
+    'Neemuch, Madhya Pradesh': ['नीमच'],
     'Ratlam, Madhya Pradesh': ['रतलाम', 'રતલામ'],
     'Navsari, Gujarat': ['નવસારી'],
     'Lalitpur, Uttar Pradesh': ['ललितपुर'],
@@ -75,6 +77,11 @@ describe('towns', () => {
     'Hassan, Karnataka': ['ಹಾಸನ'],
     'Tindivanam, Tamil Nadu': ['திண்டிவனம்'],
     'Vandavasi, Tamil Nadu': ['வந்தவாசி'],
+    // Only the postal file has these names.
+    'Mahesana, Gujarat': ['Mehsana', 'મહેસાણા', 'मेहसाणा'],
+    'Idar, Gujarat': ['Idar'],
+    'Sumerpur, Rajasthan': ['सुमेरपुर राजस्थान'],
+    'Raj-Nandgaon, Chhattisgarh': ['Rajnandgaon'],
   };
   test.each(Object.entries(spellings).flatMap(([town, all]) => all.map((text) => [text, town])))(
     '%p finds %s',
@@ -89,6 +96,7 @@ describe('towns', () => {
   test('cities abroad come with their time zone, and only when asked for', () => {
     expect(suggestTowns('Leicester', { worldwide: true })[0].zone).toBe('Europe/London');
     expect(first('નૈરોબી', { worldwide: true })).toBe('Nairobi, Kenya');
+    expect(first('Portland', { worldwide: true })).toBe('Portland, United States (OR)');
     expect(first('Hyderabad', { worldwide: true })).toBe('Hyderabad, Telangana');
     expect(suggestTowns('Nairobi').map((town) => town.region)).not.toContain('Kenya');
   });

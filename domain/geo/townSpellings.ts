@@ -14,6 +14,8 @@ export function spell(name: string): Record<Spelling, string> {
   // The fold would write "mb" as "nb", and then "Mum" would not begin "Mumbai".
   const letters = foldSpelling(name.replace(/m(?=[bp])/gi, 'm '))
     .replace(/^sri (?=.)/, '')
+    // English leaves out the glide of નડિયાદ, Nadiad.
+    .replace(/iy/g, 'i')
     .replace(/[^a-z]/g, '');
   const consonants = single(
     letters.slice(0, 1).replace(/[aeiou]/, 'a') +

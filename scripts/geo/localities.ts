@@ -1,8 +1,8 @@
 import { groupBy } from './groupBy';
 import type { PincodeArea } from './pincodes';
-import type { SourceTown } from './towns';
+import { unlistedTown, type SourceTown } from './towns';
 
-const METRO_PEOPLE = 1_000_000;
+export const METRO_PEOPLE = 1_000_000;
 
 /** Post offices with longer names are mostly called after a building, an office or a road. */
 const quarterName = /^[A-Z][a-z]{3,}( (Nagar|Vihar|Bagh|Chowk|Ganj|Park|Garden|Hill|Parle))?$/;
@@ -17,12 +17,7 @@ export function localitiesOf(areas: PincodeArea[]): SourceTown[] {
       .filter((name) => quarterName.test(name) && !institution.test(name) && name !== city.name)
       .map((name) => ({ name, region: city.name, lat, lon }));
   });
-  return groupBy(quarters, ({ name, region }) => name + region).map(([quarter]) => ({
-    ...quarter,
-    zone: '',
-    people: 0,
-    localNames: [],
-    commonNames: [],
-    rareNames: [],
-  }));
+  return groupBy(quarters, ({ name, region }) => name + region).map(([quarter]) =>
+    unlistedTown(quarter),
+  );
 }

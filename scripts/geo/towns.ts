@@ -19,6 +19,19 @@ export interface SourceTown extends Point {
   rareNames: string[];
 }
 
+/** One of which only the name and the position are known. */
+export const unlistedTown = (known: Point & Pick<SourceTown, 'name' | 'region'>): SourceTown => ({
+  ...known,
+  zone: '',
+  people: 0,
+  localNames: [],
+  commonNames: [],
+  rareNames: [],
+});
+
+/** Towns that GeoNames puts on the wrong side of a state's border. */
+const rightStates: Record<string, string | undefined> = { Neemuch: 'Madhya Pradesh' };
+
 const LARGE_CITY_PEOPLE = 100_000;
 /** A tirth is looked for about as often as a town of this size, however few live there. */
 const TIRTH_STANDING = 300_000;
@@ -34,8 +47,8 @@ function applyOurNames(towns: SourceTown[]): void {
     Object.assign(town, { name, localNames: local.split('|'), commonNames: also });
   }
   for (const [name, region, lat, lon, local, ...also] of tirths) {
-    const names = { name, localNames: local.split('|'), commonNames: [...also, `${name}ji`] };
-    towns.push({ ...names, rareNames: [], region, lat, lon, zone: '', people: 0 });
+    const names = { localNames: local.split('|'), commonNames: [...also, `${name}ji`] };
+    towns.push({ ...unlistedTown({ name, region, lat, lon }), ...names });
   }
 }
 
@@ -50,9 +63,11 @@ export function readTowns(): { india: SourceTown[]; world: SourceTown[] } {
     const inIndia = country === 'IN';
     const people = Number(population);
     if (!inIndia && people < LARGE_CITY_PEOPLE) continue;
+    // Many an American city has a namesake in another state, with another sunset.
+    const abroad = `${countries.of(country)}${country === 'US' ? ` (${state})` : ''}`;
     (inIndia ? india : world).push({
       name,
-      region: inIndia ? stateName(state) : (countries.of(country) ?? country),
+      region: inIndia ? (rightStates[name] ?? stateName(state)) : abroad,
       lat: Number(lat),
       lon: Number(lon),
       zone: inIndia ? '' : zone,

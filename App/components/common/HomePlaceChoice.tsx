@@ -24,6 +24,7 @@ export function HomePlaceChoice({ onDone }: { onDone: () => void }) {
       <ErrorNotice error={locating.error} />
       <TownSearch
         worldwide
+        localities
         label={t('place.orTown')}
         onChoose={(town) => {
           const homePlace = homePlaceSchema.parse({ ...town, source: 'town' });
