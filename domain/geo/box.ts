@@ -30,5 +30,36 @@ export const frameBetween = (inner: Box, outer: Box): Box[] => [
   { ...inner, west: inner.east, east: outer.east },
 ];
 
+const STRIPS_EACH_SIDE = 3;
+
+/**
+ * Strips that cover what a circle adds around the box of a smaller one. They narrow to the north
+ * and south, so that they overreach it by under a sixth of its radius, and not by a box's two fifths.
+ */
+export function stripsToCircle(centre: Point, boxKm: number, radiusKm: number): Box[] {
+  const [, , ...beside] = frameBetween(boxAround(centre, boxKm), boxAround(centre, radiusKm));
+  // Even steps in the square of the distance put every strip's corner equally far out.
+  const step = (radiusKm ** 2 - boxKm ** 2) / STRIPS_EACH_SIDE;
+  const edge = (strip: number) => boxAround(centre, Math.sqrt(boxKm ** 2 + step * strip));
+
+  function chordAt(lat: number) {
+    const [here, there] = [centre.lat * RADIANS_PER_DEGREE, lat * RADIANS_PER_DEGREE];
+    const cosine =
+      (Math.cos(radiusKm / EARTH_RADIUS_KM) - Math.sin(here) * Math.sin(there)) /
+      (Math.cos(here) * Math.cos(there));
+    const halfWidth = Math.abs(cosine) < 1 ? Math.acos(cosine) / RADIANS_PER_DEGREE : 360;
+    return { west: centre.lon - halfWidth, east: centre.lon + halfWidth };
+  }
+
+  const aboveAndBelow = Array.from({ length: STRIPS_EACH_SIDE }, (_, strip) => {
+    const [near, far] = [edge(strip), edge(strip + 1)];
+    return [
+      { south: near.north, north: far.north, ...chordAt(near.north) },
+      { south: far.south, north: near.south, ...chordAt(near.south) },
+    ];
+  });
+  return [...beside, ...aboveAndBelow.flat()];
+}
+
 /** In the order in which the box queries compare them. */
 export const edgesOf = (box: Box): number[] => [box.south, box.north, box.west, box.east];

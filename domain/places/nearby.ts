@@ -1,11 +1,13 @@
 import { z } from 'zod';
 
-import { boxAround, frameBetween, type Box } from '../geo/box';
+import { boxAround, frameBetween, stripsToCircle, type Box } from '../geo/box';
 import { distanceKm, type Point } from '../geo/distance';
 import { placeSchema, type Place, type PlaceType } from './place';
 
 export const NEAR_KM = 25;
 const WIDE_KM = 100;
+/** The box around this circle is the largest that has no corner beyond the near range. */
+const INNER_BOX_KM = NEAR_KM / Math.SQRT2;
 /** Rings are read unasked until the list is this long. */
 export const FIRST_ROWS = 30;
 /** With fewer places than this found so far, the area is thinly served and the box grows fast. */
@@ -18,7 +20,7 @@ export interface PlaceFilter {
   sect: (typeof templeSects)[number] | 'all';
 }
 
-/** The approved places that the box around a circle adds to the box before it, corners included. */
+/** The approved places that were read to reach a radius, some of them beyond it. */
 export const ringSchema = z.object({ radiusKm: z.number(), places: z.array(placeSchema) });
 export type Ring = z.infer<typeof ringSchema>;
 
@@ -43,8 +45,9 @@ export interface Nearby {
 }
 
 function grownRadius(radiusKm: number, placesRead: number): number {
-  if (radiusKm >= NEAR_KM) return radiusKm + NEAR_KM;
-  return Math.ceil(radiusKm * (placesRead < FEW_PLACES ? 4 : 1.5));
+  if (radiusKm >= NEAR_KM) return radiusKm * 2;
+  const grown = Math.ceil(radiusKm * (placesRead < FEW_PLACES ? 4 : 1.5));
+  return grown > INNER_BOX_KM ? NEAR_KM : grown;
 }
 
 export function nearbyPlaces(centre: Point, rings: Ring[], { type, sect }: PlaceFilter): Nearby {
@@ -70,14 +73,20 @@ export function nearbyPlaces(centre: Point, rings: Ring[], { type, sect }: Place
   };
 }
 
+/** A box's corners serve the next ring. The last ring of a range has no next, so it leaves them out. */
+function boxesOf(centre: Point, { fromKm, toKm }: Span): Box[] {
+  if (fromKm === 0) return [boxAround(centre, toKm)];
+  if (toKm === NEAR_KM || toKm === WIDE_KM) return stripsToCircle(centre, fromKm, toKm);
+  const readInFull = boxAround(centre, fromKm === NEAR_KM ? INNER_BOX_KM : fromKm);
+  return frameBetween(readInFull, boxAround(centre, toKm));
+}
+
 /** Each box is read in full, because a limit would cut it by latitude and not by distance. */
 export async function readRing(
   centre: Point,
-  { fromKm, toKm }: Span,
+  span: Span,
   readBox: (box: Box) => Promise<Place[]>,
 ): Promise<Ring> {
-  const outer = boxAround(centre, toKm);
-  const boxes = fromKm > 0 ? frameBetween(boxAround(centre, fromKm), outer) : [outer];
-  const found = await Promise.all(boxes.map((box) => readBox(box)));
-  return { radiusKm: toKm, places: found.flat() };
+  const found = await Promise.all(boxesOf(centre, span).map((box) => readBox(box)));
+  return { radiusKm: span.toKm, places: found.flat() };
 }
