@@ -1,21 +1,27 @@
+import { datesOf, range, wholeYear } from '../../tests/support/almanac';
 import { createAlmanac } from './almanac';
-import { daysIn, fromIsoDate, toIsoDate } from './civilDay';
+import { daysIn, fromIsoDate } from './civilDay';
 import { fullMonthName } from './names';
 import { lengthOf, yearlyRulesOf } from './observances/schedule';
 import { panchangOn } from './panchang';
 import { MUMBAI } from './place';
 import { traditionFor, traditionIds, traditions } from './traditions';
 
-const range = (from, to) => ({ from: fromIsoDate(from), to: fromIsoDate(to) });
-const datesOf = (almanac, id, within) =>
-  almanac.observancesIn(within).flatMap((one) => (one.id === id ? toIsoDate(one.from) : []));
-const wholeYear = (year) => range(`${year}-01-01`, `${year}-12-31`);
-
 test.each([
   ['tapagachchha', 'samvatsari', '2024-09-07'],
   ['tapagachchha', 'paryushan', '2025-08-20'],
   ['tapagachchha', 'paryushan', '2023-09-12'],
+  ['tapagachchha', 'samvatsari', '1999-09-14'],
+  ['tapagachchha', 'mahavir-janma-vachan', '2012-09-16'],
+  ['tapagachchha', 'ayambil-oli-ashvina', '2024-10-09'],
+  ['khartargachchha', 'paryushan', '2012-08-14'],
   ['khartargachchha', 'paryushan', '2023-08-13'],
+  ['terapanth', 'paryushan-panchami', '2016-08-30'],
+  ['terapanth', 'maryada-mahotsav', '2007-01-25'],
+  ['terapanth', 'acharya-bhikshu-punyatithi', '1803-08-30'],
+  ['sthanakvasi', 'chaumasi-pakkhi-kartika', '2021-11-19'],
+  ['digambar', 'acharya-kundakunda-janma', '2022-02-05'],
+  ['digambar', 'das-lakshan', '2023-09-19'],
   ['digambar', 'das-lakshan', '2021-09-10'],
   ['digambar', 'mahavir-janma-kalyanak', '2026-03-30'],
   ['common', 'mahavir-janma-kalyanak', '2026-03-31'],
@@ -44,7 +50,15 @@ describe.each(traditionIds)('%s, from 2000 to 2060', (tradition) => {
   });
 
   test('parvs of several days have their length', () => {
-    const allowed = { paryushan: [8], 'das-lakshan': [10, 11], ashtahnika: [8, 9], ayambil: [9] };
+    const allowed = {
+      paryushan: [8],
+      'das-lakshan': [10, 11],
+      ashtahnika: [8, 9],
+      ayambil: [9],
+      ratnatraya: [3, 4],
+      labdhi: [3, 4],
+      pushpanjali: [5, 6],
+    };
     const wrong = Object.entries(allowed).flatMap(([start, lengths]) =>
       all.filter((one) => one.id.startsWith(start) && !lengths.includes(lengthOf(one))),
     );
@@ -66,7 +80,9 @@ describe.each(traditionIds)('%s, from 2000 to 2060', (tradition) => {
   });
 
   test('a single day lists what the whole span has for it', () => {
-    for (const day of daysIn(range('2023-03-01', '2024-04-30'))) {
+    // Shravana is doubled in 2023, and Bhadrapada in 2031.
+    const adhikYears = [range('2023-03-01', '2024-04-30'), range('2031-07-01', '2031-10-31')];
+    for (const day of adhikYears.flatMap(daysIn)) {
       const ids = (list) => list.map(({ id }) => id).sort();
       const running = all.filter(({ from, to }) => from <= day && day <= to);
       expect(ids(almanac.observancesOn(day))).toEqual(ids(running));
@@ -115,6 +131,27 @@ describe('lost and doubled tithis', () => {
   });
 });
 
+test('Terapanth expects Samvatsari in the first Bhadrapada, and never in a second Shravana', () => {
+  const almanac = createAlmanac('terapanth');
+  const found = [2023, 2031].map((year) =>
+    almanac.observancesIn(wholeYear(year)).find(({ id }) => id === 'samvatsari-panchami'),
+  );
+  expect(found.map(({ from }) => almanac.day(from))).toMatchObject([
+    { month: 6, adhik: false, tithi: 5 },
+    { month: 6, adhik: true, tithi: 5 },
+  ]);
+});
+
+test.each(['sthanakvasi', 'terapanth'])('%s expects three Chaumasis, on Purnima', (tradition) => {
+  const almanac = createAlmanac(tradition);
+  const found = almanac
+    .observancesIn(wholeYear(2027))
+    .filter(({ id }) => id.startsWith('chaumasi'));
+  expect(found.map(({ from, standing }) => ({ ...almanac.day(from), standing }))).toMatchObject(
+    [12, 4, 8].map((month) => ({ month, paksha: 'shukla', tithi: 15, standing: 'expected' })),
+  );
+});
+
 test('a month with two sankrantis carries the observances of both months', () => {
   const almanac = createAlmanac('digambar');
   const lunation = range('1983-01-14', '1983-02-12');
@@ -152,82 +189,4 @@ test('on one day a running parv comes first, then kalyanaks', () => {
     'tirthankar-9-moksha',
     'ashtami',
   ]);
-});
-
-describe('published rows', () => {
-  const observance = (observanceId, date, kind = 'parv') => ({
-    observanceId,
-    date,
-    kind,
-    title: { en: observanceId },
-    days: null,
-  });
-  const dayRow = (date, tithi) => ({ date, paksha: 'shukla', tithi, jainMonth: null });
-  const withRows = (tradition, { days = [], observances = [] }) =>
-    createAlmanac(tradition, MUMBAI, { days, observances });
-
-  test.each([
-    ['samvatsari-panchami', '2023-08-21'],
-    ['paryushan-panchami', '2023-08-14'],
-  ])('a row for %s confirms and moves all eight days, in that year alone', (id, date) => {
-    const almanac = withRows('terapanth', { observances: [observance(id, date)] });
-    const found = ['2023-08', '2023-09', '2024-09']
-      .flatMap((month) => almanac.observancesIn(range(`${month}-01`, `${month}-30`)))
-      .filter((one) => one.great)
-      .map((one) => `${one.id} ${toIsoDate(one.from)} ${lengthOf(one)} ${one.standing}`);
-    expect(found).toEqual([
-      'paryushan-panchami 2023-08-14 8 published',
-      'samvatsari-panchami 2023-08-21 1 published',
-      'paryushan-panchami 2024-09-01 8 expected',
-      'samvatsari-panchami 2024-09-08 1 expected',
-    ]);
-  });
-
-  const fortnight = range('2027-01-09', '2027-01-23');
-
-  test.each([
-    [[], '2027-01-16'],
-    [[dayRow('2027-01-15', 8)], '2027-01-15'],
-    [[dayRow('2027-01-16', 9)], '2027-01-15'],
-    [[dayRow('2027-01-16', 7)], '2027-01-17'],
-  ])('with day rows %j, the grid and the list both have Ashtami on %s', (days, date) => {
-    const almanac = withRows('sthanakvasi', { days });
-    expect(datesOf(almanac, 'ashtami', fortnight)).toEqual([date]);
-    const named = daysIn(fortnight).filter(
-      (day) => almanac.day(day).tithi === 8 && almanac.day(day).isParva,
-    );
-    expect(named.map(toIsoDate)).toEqual([date]);
-  });
-
-  test('a row for one Ashtami moves its day in the grid too, and leaves the next alone', () => {
-    const almanac = withRows('sthanakvasi', {
-      observances: [observance('ashtami', '2027-01-15', 'parva_tithi')],
-    });
-    expect(datesOf(almanac, 'ashtami', range('2027-01-09', '2027-02-05'))).toEqual([
-      '2027-01-15',
-      '2027-01-29',
-    ]);
-    expect(almanac.day(fromIsoDate('2027-01-15'))).toMatchObject({ tithi: 8, isParva: true });
-    expect(almanac.day(fromIsoDate('2027-01-16')).isParva).toBe(false);
-  });
-
-  test('a row for Diwali takes along the kalyanak that it celebrates', () => {
-    const almanac = withRows('tapagachchha', {
-      observances: [observance('mahavir-nirvan', '2026-11-08')],
-    });
-    expect(datesOf(almanac, 'tirthankar-24-moksha', wholeYear(2026))).toEqual(['2026-11-08']);
-  });
-
-  test.each(traditionIds)('rows that agree with the %s almanac change nothing', (tradition) => {
-    const computed = createAlmanac(tradition);
-    const years = range('2026-01-01', '2029-12-31');
-    const days = daysIn(years).map((day) => ({
-      ...computed.day(day),
-      date: toIsoDate(day),
-      jainMonth: null,
-    }));
-    expect(withRows(tradition, { days }).observancesIn(years)).toEqual(
-      computed.observancesIn(years),
-    );
-  });
 });

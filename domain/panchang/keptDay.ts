@@ -53,7 +53,9 @@ export function keptDay(keeper: TithiKeeper, day: CivilDay): KeptDay {
     kept.find(isParva) ??
     kept[0] ??
     nameOfSpareDay();
-  const lost = kept.find((other) => other !== tithi);
+  // Published rows can crowd three tithis into a day, and then a fast must not be the one unsaid.
+  const others = kept.filter((other) => other !== tithi);
+  const lost = others.find(isFast) ?? others.find(isParva) ?? others[0];
   const { month, adhik } = lunarMonth(lunationOf(tithi));
 
   return {

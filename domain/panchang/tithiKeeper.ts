@@ -28,6 +28,9 @@ export interface TithiKeeper {
   publishedOn: (day: CivilDay) => { tithi: TithiCount; row: PublishedDay } | undefined;
 }
 
+/** The days around a tithi's own on which a published row can bear on it. */
+const ROW_REACH = [-3, -2, -1, 0, 1, 2, 3];
+
 export function createTithiKeeper(
   tradition: Tradition,
   place: Site,
@@ -74,9 +77,9 @@ export function createTithiKeeper(
   }
 
   function publishedDayOf(tithi: TithiCount): CivilDay | undefined {
-    const days = [-3, -2, -1, 0, 1, 2, 3]
-      .map((offset) => computedDayOf(tithi) + offset)
-      .filter((day) => publishedOn(day)?.tithi === tithi);
+    const days = ROW_REACH.map((offset) => computedDayOf(tithi) + offset).filter(
+      (day) => publishedOn(day)?.tithi === tithi,
+    );
     if (days.length === 0) return undefined;
     // A second Satam that only stands in for a doubled Atham does not take the first one's place.
     const isAsComputed =
@@ -84,20 +87,25 @@ export function createTithiKeeper(
     return isAsComputed && tradition.shieldsParvas ? computedDayOf(tithi) : oneOf(days);
   }
 
-  /** A row that gives a tithi's day to another tithi pushes it to the neighbouring day. */
-  function besidePublishedRows(tithi: TithiCount): CivilDay {
-    const day = computedDayOf(tithi);
-    const usurper = publishedOn(day)?.tithi;
-    if (usurper === undefined || computedDayOf(usurper) === day) return day;
-    if (usurper > tithi) return day - 1;
-    const isLost = (publishedOn(day + 1)?.tithi ?? tithi) > tithi;
-    return isLost ? day : day + 1;
+  /** Rows push a tithi off its usual day, as far as it takes to keep the tithis in order. */
+  function besidePublishedRows(tithi: TithiCount, usual: CivilDay): CivilDay {
+    const published = (day: CivilDay) => publishedOn(day)?.tithi ?? tithi;
+    const pushes = (day: CivilDay) => day !== usual || computedDayOf(published(day)) !== usual;
+    const around = ROW_REACH.map((offset) => usual + offset);
+    const lastEarlier = Math.max(...around.filter((day) => published(day) < tithi));
+    const firstLater = Math.min(...around.filter((day) => published(day) > tithi));
+    if (firstLater <= usual && pushes(firstLater)) return firstLater - 1;
+    // Between two rows it is a lost tithi, and shares the first one's day.
+    if (lastEarlier >= usual && pushes(lastEarlier))
+      return Math.min(lastEarlier + 1, firstLater - 1);
+    return usual;
   }
 
   const correctedDayOf = remember((tithi): CivilDay => {
-    const published = publishedDayOf(tithi);
-    if (published !== undefined) return published;
-    return isTiedToNext(tithi) ? correctedDayOf(tithi + 1) - 1 : besidePublishedRows(tithi);
+    let usual = computedDayOf(tithi);
+    if (isTiedToNext(tithi)) usual = correctedDayOf(tithi + 1) - 1;
+    else if (isTiedToNext(tithi + 1)) usual = Math.min(usual, correctedDayOf(tithi + 1));
+    return publishedDayOf(tithi) ?? besidePublishedRows(tithi, usual);
   });
 
   const dayOf = rows.length > 0 ? correctedDayOf : computedDayOf;

@@ -26,12 +26,12 @@ export interface Tradition {
    * twice: the tithi before them is lost or doubled in their stead.
    */
   shieldsParvas: boolean;
+  /** The tithi of each fortnight's pratikraman. */
+  pakkhi: 14 | 15;
   samvatsari: {
     tithi: number;
-    /** `secondAfterChaumasi` counts an adhik month, so it can come a month before Bhadrapada. */
-    month: 'bhadrapada' | 'secondAfterChaumasi';
-    /** The sangh announces the day each year, so a computed one is only expected. */
-    announced: boolean;
+    /** The last two count an adhik month, so they can come a month before the ordinary Bhadrapada. */
+    month: 'bhadrapada' | 'firstBhadrapada' | 'secondAfterChaumasi';
   };
 }
 
@@ -42,7 +42,8 @@ const sunriseRule: Tradition = {
   lostGoesForward: [],
   parvaTithis: [2, 5, 8, 11, 14, 15],
   shieldsParvas: false,
-  samvatsari: { tithi: 5, month: 'bhadrapada', announced: true },
+  pakkhi: 14,
+  samvatsari: { tithi: 5, month: 'bhadrapada' },
 };
 
 export const traditions: Record<TraditionId, Tradition> = {
@@ -51,15 +52,15 @@ export const traditions: Record<TraditionId, Tradition> = {
     ...sunriseRule,
     doubledOn: 'second',
     shieldsParvas: true,
-    samvatsari: { tithi: 4, month: 'bhadrapada', announced: false },
+    samvatsari: { tithi: 4, month: 'bhadrapada' },
   },
   khartargachchha: {
     ...sunriseRule,
     lostGoesForward: [14],
-    samvatsari: { tithi: 4, month: 'secondAfterChaumasi', announced: false },
+    samvatsari: { tithi: 4, month: 'secondAfterChaumasi' },
   },
-  sthanakvasi: sunriseRule,
-  terapanth: sunriseRule,
+  sthanakvasi: { ...sunriseRule, pakkhi: 15 },
+  terapanth: { ...sunriseRule, pakkhi: 15, samvatsari: { tithi: 5, month: 'firstBhadrapada' } },
   common: { ...sunriseRule, sect: 'other', parvaTithis: [8, 14] },
 };
 

@@ -30,6 +30,7 @@ test.each([
   [`${edison} --from 1949-12-31 --to 2027-01-01`, 'between 1950 and 2100'],
   [`${edison} --from 2027-02-30 --to 2027-03-01`, 'not a date'],
   [`${edison} --zone Mars/Olympus`, 'not a time zone'],
+  [`${edison} --lon 74.4 --from 2027-01-01 --to 2027-01-02`, 'far from --zone America/New_York'],
   ['--lat 91', 'from -90 to 90'],
 ])('calendar %s is refused', async (options, cause) => {
   expect(await run(`calendar ${options}`)).toEqual({

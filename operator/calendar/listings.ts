@@ -2,7 +2,7 @@ import { InvalidArgumentError, Option, type Command } from 'commander';
 import { unparse } from 'papaparse';
 import type { z } from 'zod';
 
-import { SECOND } from '@domain/core/time';
+import { DAY, SECOND } from '@domain/core/time';
 import { createAlmanac } from '@domain/panchang/almanac';
 import { daysIn, fromIsoDate, toIsoDate, type DayRange } from '@domain/panchang/civilDay';
 import { karanaAt, panchangOn, yogaAt } from '@domain/panchang/panchang';
@@ -35,6 +35,16 @@ const zone = cellOf('a time zone such as Asia/Kolkata', (typed) =>
 
 const day = dateCell.refine(isServedDate, NOT_SERVED).transform(fromIsoDate);
 
+/** Kashgar and Nome keep clocks three hours from their sun, and nowhere keeps five. */
+const MOST_HOURS_FROM_SUN = 5;
+
+/** Catches a forgotten minus sign or zone. Anyone may ask for UTC, and Antarctica keeps any clock. */
+function isFarFromZone({ lat, lon, zone }: Site, instant: number): boolean {
+  const offset = zoneOffset(zone, instant);
+  const days = offset / DAY - lon / 360;
+  return offset !== 0 && lat > -60 && Math.abs(days - Math.round(days)) * 24 > MOST_HOURS_FROM_SUN;
+}
+
 function withSiteAndRange(command: Command, usual?: Site): Command {
   const option = (flags: string, meaning: string, cell: z.ZodType, value?: unknown) =>
     new Option(flags, meaning).argParser(parsedAs(cell)).default(value).makeOptionMandatory();
@@ -45,8 +55,13 @@ function withSiteAndRange(command: Command, usual?: Site): Command {
     .addOption(option('--from <date>', 'the first date', day))
     .addOption(option('--to <date>', 'the last date', day))
     .hook('preAction', () => {
-      const { from, to } = command.opts<DayRange>();
+      const { from, to, ...site } = command.opts<Site & DayRange>();
       if (to < from) throw new OperatorError('--to is before --from.');
+      if (isFarFromZone(site, from * DAY)) {
+        throw new OperatorError(
+          `--lon ${site.lon} is far from --zone ${site.zone}. A western longitude is written --lon=-74.4.`,
+        );
+      }
     });
 }
 

@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 
+import { knownTrusts } from '../../dev/seed/knownTrusts';
 import { expect, test } from '../support/browser/fixtures';
 import { JAIPUR } from '../support/browser/openApp';
 import { devOperator, tempFile } from '../support/operator';
@@ -18,7 +19,7 @@ async function sharedBy(page, testID) {
   return new URL((await opening).url()).searchParams.get('text');
 }
 
-test("check 10: the month and the operator's rows are readable after a restart in airplane mode", async ({
+test('check 10: after a restart in airplane mode the published month is readable, and Donate is disabled', async ({
   page,
   app,
 }) => {
@@ -28,7 +29,7 @@ test("check 10: the month and the operator's rows are readable after a restart i
     devOperator(
       'import',
       'calendar',
-      tempFile('days.csv', 'date,tradition,paksha,tithi\n2031-08-25,terapanth,sud,8'),
+      tempFile('days.csv', 'date,tradition,paksha,tithi\n2031-08-25,sthanakvasi,sud,8'),
     ),
     devOperator(
       'import',
@@ -39,14 +40,24 @@ test("check 10: the month and the operator's rows are readable after a restart i
   await devOperator(
     'import',
     'observances',
-    tempFile('parvs.csv', 'date,tradition,id\n2031-08-23,terapanth,samvatsari'),
+    tempFile('parvs.csv', 'date,tradition,id\n2031-08-23,sthanakvasi,samvatsari'),
   );
 
   await page.clock.setSystemTime('2031-08-20T10:00+05:30');
-  const stores = { calendar: { tradition: 'terapanth', homePlace: jaipur } };
+  const stores = { calendar: { tradition: 'sthanakvasi', homePlace: jaipur } };
   await app.open('', { sect: 'shwetambar', stores });
   await expect(page.getByTestId('next-observance')).toContainText('Paryushan · Day 5 of 8');
   await expect(page.getByTestId('thought')).toHaveText(thought);
+
+  async function donateButton() {
+    await page.getByTestId('tab-Explore').click();
+    await page.getByTestId(`place-row-${knownTrusts.mandir80G.place.id}`).click();
+    return page.getByTestId('donate');
+  }
+  const goBack = () => page.getByRole('button', { name: 'Back' }).click();
+  await expect(await donateButton()).toBeEnabled();
+  await goBack();
+  await page.getByTestId('tab-Home').click();
 
   for (const network of ['silent', 'none']) {
     await app.network(network);
@@ -63,6 +74,9 @@ test("check 10: the month and the operator's rows are readable after a restart i
   await expect(page.getByTestId('day-2031-08-25')).toHaveAccessibleName(/Ashtami, Parva tithi/);
   await page.getByTestId('next-month').click();
   await expect(page.getByTestId('day-2031-09-21')).toHaveAccessibleName(/Panchami, Parva tithi$/);
+
+  await goBack();
+  await expect(await donateButton()).toBeDisabled();
 });
 
 test.describe('on a phone whose clock is in another zone', () => {

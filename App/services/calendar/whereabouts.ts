@@ -30,5 +30,6 @@ export async function followLocation(): Promise<void> {
   const answer = await device().locator.locate({ ask: false });
   const { homePlace } = useCalendarStore.getState();
   if (answer.status !== 'found' || homePlace?.source !== 'device') return;
-  if (distanceKm(homePlace, answer) > MOVED_KM) settleAt(answer);
+  // A phone can learn its new zone after its new position, and times are read against its clock.
+  if (distanceKm(homePlace, answer) > MOVED_KM || homePlace.zone !== phoneZone()) settleAt(answer);
 }

@@ -37,6 +37,8 @@ const rememberedBy = (keptBy: readonly TraditionId[], teachers: Teacher[]): Trad
 // prettier-ignore
 export const anniversaries: readonly TraditionalRule[] = [
   ...rememberedBy(['digambar'], [
+    ['acharya', words('Kundakunda', 'कुंदकुंद', 'કુંદકુંદ', 'कुंदकुंद', 'ಕುಂದಕುಂದ', 'குந்தகுந்தர்'),
+      ['janma', sud('magha', 5)]],
     ['acharya', words('Shantisagar', 'शांतिसागर', 'શાંતિસાગર', 'शांतिसागर', 'ಶಾಂತಿಸಾಗರ', 'சாந்திசாகரர்'),
       ['janma', vad('ashadha', 6)], ['samadhi', sud('bhadrapada', 2)]],
     ['acharya', words('Veersagar', 'वीरसागर', 'વીરસાગર', 'वीरसागर', 'ವೀರಸಾಗರ', 'வீரசாகரர்'),
@@ -96,6 +98,8 @@ export const anniversaries: readonly TraditionalRule[] = [
       ['janma', sud('kartika', 13)]],
   ]),
   ...rememberedBy(['terapanth'], [
+    ['acharya', words('Bhikshu', 'भिक्षु', 'ભિક્ષુ', 'भिक्षू', 'ಭಿಕ್ಷು', 'பிக்ஷு'),
+      ['punyatithi', sud('bhadrapada', 13)]],
     ['acharya', words('Jeetmal', 'जीतमल', 'જીતમલ', 'जीतमल', 'ಜೀತಮಲ್', 'ஜீத்மல்'),
       ['punyatithi', vad('bhadrapada', 12)]],
     ['acharya', words('Kalugani', 'कालूगणी', 'કાલૂગણી', 'कालूगणी', 'ಕಾಲೂಗಣಿ', 'காலூகணி'),

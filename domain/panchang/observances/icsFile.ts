@@ -16,8 +16,9 @@ export function toIcsFile(
   const { error, value } = createEvents(
     observances.map((observance) => ({
       ...describe(observance),
-      // A steady id lets a second import update an event instead of doubling it.
-      uid: `${observance.id}-${toIsoDate(observance.from)}@parvadeep`,
+      // A steady id lets a second import move an event instead of doubling it.
+      uid: `${observance.id}-${toIsoDate(observance.movedFrom ?? observance.from)}@parvadeep`,
+      sequence: Number(observance.standing === 'published'),
       start: wholeDay(observance.from),
       end: wholeDay(observance.to + 1),
       transp: 'TRANSPARENT',

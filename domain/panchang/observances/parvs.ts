@@ -24,6 +24,8 @@ const parv = (id: ParvId, keptBy: Keepers, timing: Timing): TraditionalRule => (
 
 const great = (...row: Parameters<typeof parv>) => ({ ...parv(...row), great: true });
 
+const announced = (rule: TraditionalRule) => ({ ...rule, announced: true });
+
 /** A parv that comes in several months, each with the month in its id and title. */
 const inMonths = (
   months: MonthId[],
@@ -37,11 +39,19 @@ const inMonths = (
     title: composed((lang) => `${parvTitles[id][lang]} (${monthName(monthNumbers[month], lang)})`),
   }));
 
+/** A vrat has a day for each of its tithis, even for one that is lost. */
+const vrat = (month: MonthId, first: number, last: number): Timing => ({
+  from: sud(month, first),
+  to: sud(month, last),
+  atLeast: last - first + 1,
+});
+
 const paryushan: Timing = { daysBeforeSamvatsari: 7, days: 8 };
 const samvatsari: Timing = { daysBeforeSamvatsari: 0 };
-const dasLakshan = (month: MonthId) => ({ from: sud(month, 5), to: sud(month, 14), atLeast: 10 });
-const ashtahnika = (month: MonthId) => ({ from: sud(month, 8), to: sud(month, 15), atLeast: 8 });
+const dasLakshan = (month: MonthId) => vrat(month, 5, 14);
+const ashtahnika = (month: MonthId) => vrat(month, 8, 15);
 const oli = (month: MonthId) => ({ days: 9, endingOn: sud(month, 15) });
+const purnima = (month: MonthId) => ({ on: sud(month, 15) });
 const seasonEnds: MonthId[] = ['kartika', 'phalguna', 'ashadha'];
 
 export const parvs: readonly TraditionalRule[] = [
@@ -49,14 +59,15 @@ export const parvs: readonly TraditionalRule[] = [
   parv('kalpasutra-vachan', murtipujak, { daysBeforeSamvatsari: 4 }),
   parv('mahavir-janma-vachan', murtipujak, { daysBeforeSamvatsari: 3 }),
   great('samvatsari', murtipujak, samvatsari),
-  { ...great('paryushan', panchamiKeepers, paryushan), id: 'paryushan-panchami' },
-  { ...great('samvatsari', panchamiKeepers, samvatsari), id: 'samvatsari-panchami' },
+  announced({ ...great('paryushan', panchamiKeepers, paryushan), id: 'paryushan-panchami' }),
+  announced({ ...great('samvatsari', panchamiKeepers, samvatsari), id: 'samvatsari-panchami' }),
 
   great('das-lakshan', digambar, dasLakshan('bhadrapada')),
   ...inMonths(['magha', 'chaitra'], 'das-lakshan', digambar, dasLakshan),
   ...inMonths(seasonEnds, 'ashtahnika', digambar, ashtahnika),
   ...inMonths(['chaitra', 'ashvina'], 'ayambil-oli', [...murtipujak, 'sthanakvasi'], oli),
   ...inMonths(seasonEnds, 'chaumasi-chaudas', murtipujak, (month) => ({ on: sud(month, 14) })),
+  ...inMonths(seasonEnds, 'chaumasi-pakkhi', panchamiKeepers, purnima).map(announced),
 
   parv('varshitap-start', shwetambar, { on: vad('chaitra', 8) }),
   parv('rishabh-jayanti', digambar, { on: vad('chaitra', 9) }),
@@ -72,11 +83,11 @@ export const parvs: readonly TraditionalRule[] = [
   parv('moksha-saptami', digambar, { on: sud('shravana', 7) }),
   parv('raksha-bandhan', digambar, { on: sud('shravana', 15) }),
   parv('sodashkaran', digambar, { from: vad('bhadrapada', 1), to: vad('ashvina', 1) }),
-  parv('labdhi-vidhan', digambar, { from: sud('bhadrapada', 1), to: sud('bhadrapada', 3) }),
+  parv('labdhi-vidhan', digambar, vrat('bhadrapada', 1, 3)),
   parv('rot-teej', digambar, { on: sud('bhadrapada', 3) }),
-  parv('pushpanjali', digambar, { from: sud('bhadrapada', 5), to: sud('bhadrapada', 9) }),
+  parv('pushpanjali', digambar, vrat('bhadrapada', 5, 9)),
   parv('sugandh-dashami', digambar, { on: sud('bhadrapada', 10) }),
-  parv('ratnatraya', digambar, { from: sud('bhadrapada', 13), to: sud('bhadrapada', 15) }),
+  parv('ratnatraya', digambar, vrat('bhadrapada', 13, 15)),
   parv('anant-chaturdashi', digambar, { on: sud('bhadrapada', 14) }),
   great('kshamavani', digambar, { on: vad('ashvina', 1) }),
   parv('dhanteras', all, { on: vad('kartika', 13) }),

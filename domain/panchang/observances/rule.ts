@@ -35,6 +35,8 @@ export interface YearlyRule {
   timing: Timing;
   /** The great parvs are listed ahead of the vrats that run alongside them. */
   great?: boolean;
+  /** The sangh announces the day each year, so a computed one is only expected. */
+  announced?: boolean;
 }
 
 export interface TraditionalRule extends YearlyRule {

@@ -25,6 +25,8 @@ export interface Observance extends DayRange {
   great?: boolean;
   /** `expected` awaits the sangh's announcement; `published` is the operator's word. */
   standing: 'computed' | 'expected' | 'published';
+  /** The computed first day of one that the operator has moved or confirmed. */
+  movedFrom?: CivilDay;
 }
 
 export const fortnightlyRules = Object.entries({ ashtami: ASHTAMI, chaudas: CHAUDAS }).map(
@@ -53,6 +55,24 @@ export const byPrecedence = (one: Observance, other: Observance): number =>
 const standsFor = (published: CivilDay, computed: CivilDay) =>
   Math.abs(published - computed) <= FURTHEST_MOVE + 2;
 
+const movedTo = (day: CivilDay, computed: Observance): Observance => ({
+  ...computed,
+  from: day,
+  to: day + lengthOf(computed) - 1,
+  standing: 'published',
+  movedFrom: computed.movedFrom ?? computed.from,
+});
+
+/** An ordinary month, and how many lunations after it. */
+const samvatsariMonths = {
+  bhadrapada: [monthNumbers.bhadrapada, 0],
+  firstBhadrapada: [monthNumbers.shravana, 1],
+  secondAfterChaumasi: [monthNumbers.ashadha, 2],
+} as const;
+
+/** Sodashkaran's, when an adhik month lies between its two fortnights. */
+const LONGEST_RUN_TITHIS = 60;
+
 /** Returns the function that lists a tradition's observances that touch a range, in date order. */
 export function createSchedule(
   keeper: TithiKeeper,
@@ -73,10 +93,8 @@ export function createSchedule(
   const lunarYearAt = (tithi: TithiCount) => lunarMonth(lunationOf(tithi)).year;
 
   function samvatsariTithi(year: number): TithiCount {
-    const lunation =
-      tradition.samvatsari.month === 'bhadrapada'
-        ? ordinaryLunation(year, monthNumbers.bhadrapada)
-        : ordinaryLunation(year, monthNumbers.ashadha) + 2;
+    const [month, monthsAfter] = samvatsariMonths[tradition.samvatsari.month];
+    const lunation = ordinaryLunation(year, month) + monthsAfter;
     return countTithi(lunation, { paksha: 'shukla', tithi: tradition.samvatsari.tithi });
   }
 
@@ -98,14 +116,16 @@ export function createSchedule(
     return announced;
   }
 
-  function occurrence({ id, kind, title, great, timing }: YearlyRule, year: number): Observance {
+  function occurrence(rule: YearlyRule, year: number): Observance {
+    const { id, kind, title, great, timing } = rule;
+    const standing = rule.announced ? 'expected' : 'computed';
     const last = dayOf(lastTithiOf(timing, year));
-    const base: Observance = { id, kind, title, great, from: last, to: last, standing: 'computed' };
+    const base: Observance = { id, kind, title, great, from: last, to: last, standing };
     if ('on' in timing) {
       const parv = published.find(
         ({ observanceId, day }) => kalyanakOfParv[observanceId] === id && standsFor(day, last),
       );
-      return parv ? { ...base, from: parv.day, to: parv.day, standing: 'published' } : base;
+      return parv ? movedTo(parv.day, base) : base;
     }
     if ('endingOn' in timing) return { ...base, from: last - timing.days + 1 };
     if ('to' in timing) {
@@ -113,10 +133,11 @@ export function createSchedule(
       return { ...base, from: Math.min(first, last - (timing.atLeast ?? 1) + 1) };
     }
     const announced = announcedSamvatsari(last);
-    const from = (announced ?? last) - timing.daysBeforeSamvatsari;
-    const unannounced = tradition.samvatsari.announced ? 'expected' : 'computed';
-    const standing = announced === undefined ? unannounced : 'published';
-    return { ...base, from, to: from + (timing.days ?? 1) - 1, standing };
+    const from = last - timing.daysBeforeSamvatsari;
+    const computed = { ...base, from, to: from + (timing.days ?? 1) - 1 };
+    return announced === undefined
+      ? computed
+      : movedTo(announced - timing.daysBeforeSamvatsari, computed);
   }
 
   function yearlyNear(first: TithiCount, last: TithiCount): Observance[] {
@@ -125,7 +146,7 @@ export function createSchedule(
       for (const rule of rules) {
         // Counting tithis is cheap, and finding their days is not.
         const end = lastTithiOf(rule.timing, year);
-        const reach = 'on' in rule.timing ? 0 : 30;
+        const reach = 'on' in rule.timing ? 0 : LONGEST_RUN_TITHIS;
         if (end >= first && end <= last + reach) found.push(occurrence(rule, year));
       }
     }
@@ -147,10 +168,17 @@ export function createSchedule(
     published.some(({ observanceId, day }) => observanceId === id && standsFor(day, from));
 
   function asPublished({ rule, day, ...row }: (typeof published)[number]): Observance {
-    const computed = rule && occurrence(rule, lunarYearAt(keeper.sunriseTithi(day)));
-    const to = day + (row.days ?? (computed ? lengthOf(computed) : 1)) - 1;
+    // A row can carry an observance over the turn of the lunar year.
+    const year = lunarYearAt(keeper.sunriseTithi(day));
+    const computed =
+      rule &&
+      [year, year - 1, year + 1]
+        .map((each) => occurrence(rule, each))
+        .find(({ from }) => standsFor(day, from));
+    const moved = computed && movedTo(day, computed);
+    const to = row.days === null ? (moved?.to ?? day) : day + row.days - 1;
     const { observanceId: id, kind, title } = row;
-    return { id, kind, title, great: rule?.great, from: day, to, standing: 'published' };
+    return { ...moved, id, kind, title, from: day, to, standing: 'published' };
   }
 
   return ({ from, to }) => {
@@ -159,7 +187,7 @@ export function createSchedule(
     // An announced Samvatsari can bring the days tied to it from a month away.
     const slack = published.length > 0 ? FURTHEST_MOVE : 0;
     const computed = [...yearlyNear(first - slack, last + slack), ...fortnightlyNear(first, last)];
-    const nearby = published.filter(({ day }) => day >= from - slack && day <= to);
+    const nearby = published.filter(({ day }) => day >= from - LONGEST_RUN_TITHIS && day <= to);
     return [...computed.filter((observance) => !isMoved(observance)), ...nearby.map(asPublished)]
       .filter((observance) => observance.to >= from && observance.from <= to)
       .sort((one, other) => one.from - other.from || byPrecedence(one, other));

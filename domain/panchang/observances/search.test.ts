@@ -14,6 +14,7 @@ test.each([
     [
       'When is Paryushan?',
       'paryusan',
+      'Paryushan 2026 date',
       'pajusan',
       'PARYUSHANA parva',
       'पर्युषण कब है',
@@ -22,10 +23,14 @@ test.each([
       'பர்யுஷண்',
     ],
   ],
-  ['chaudas 2026-09-10', ['when is the next Chaudas?', 'chaudash', 'chaturdashi', 'चौदस', 'ચૌદશ']],
+  [
+    'chaudas 2026-09-10',
+    ['when is the next Chaudas?', 'chaudash', 'chaturdashi', 'चौदस', 'ચૌદશ', 'pakkhi'],
+  ],
   ['ashtami 2026-09-04', ['aatham', 'astami']],
   ['purnima 2026-09-26', ['poonam', 'पूर्णिमा']],
   ['mahavir-nirvan 2026-11-09', ['deepawali', 'divali']],
+  ['akshaya-tritiya 2027-05-09', ['akha teej', 'અખાત્રીજ']],
   ['samvatsari 2026-09-15', ['sanvatsari', 'samvat']],
 ])('finds %s first', (expected, queries) => {
   const firsts = queries
@@ -34,9 +39,19 @@ test.each([
   expect(firsts).toEqual(queries.map(() => expected));
 });
 
-test('a Digambar who asks for Paryushan finds Das Lakshan, and nonsense finds nothing', () => {
-  expect(searchOf('digambar')('paryushan')[0].id).toBe('das-lakshan');
+test('a Digambar who asks for Paryushan finds the Das Lakshan of Bhadrapada, and nonsense finds nothing', () => {
+  expect(searchOf('digambar')('paryushan').map(({ id }) => id)).toEqual([
+    'das-lakshan',
+    'das-lakshan',
+  ]);
   expect(search('Easter')).toEqual([]);
+});
+
+test('the Sthanakvasi pakkhi is Amavasya and Purnima', () => {
+  expect(searchOf('sthanakvasi')('pakkhi').slice(0, 2)).toMatchObject([
+    { id: 'amavasya' },
+    { id: 'purnima' },
+  ]);
 });
 
 test('an .ics file has whole days that end the day after, and a title stays text', () => {
