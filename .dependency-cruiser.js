@@ -66,7 +66,7 @@ module.exports = {
       { path: '^(functions|operator)/' },
       {
         path: [APP, FIREBASE],
-        pathNot: '^App/(theme/(colors|lamp)\\.ts|i18n/languageNames\\.ts|i18n/\\w\\w/.+)$',
+        pathNot: '^App/(i18n/languageNames\\.ts|i18n/\\w\\w/.+)$',
       },
     ),
     forbid(

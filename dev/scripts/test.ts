@@ -5,6 +5,7 @@ import { z } from 'zod';
 
 import { exitOf, runScript, startTool } from './lifecycle';
 import { requireChromium } from './prerequisites';
+import { unreachedRules } from './ruleCoverage';
 import { startTestStack } from './startStack';
 
 interface Tally {
@@ -36,6 +37,12 @@ async function runJest(folder: string): Promise<Tally> {
   return tally(await exitOf(jest), file, jestReport);
 }
 
+async function checkRuleCoverage(): Promise<Tally> {
+  const unreached = await unreachedRules();
+  for (const place of unreached) console.log(`No test reaches ${place}`);
+  return unreached.length === 0 ? { passed: 1, failed: 0 } : { passed: 0, failed: 1 };
+}
+
 async function runPlaywright(folder: string): Promise<Tally> {
   const file = path.join(folder, 'playwright.json');
   const args = ['test', '--project=acceptance', '--reporter=list,json'];
@@ -47,9 +54,8 @@ runScript(async () => {
   requireChromium();
   console.log('Starting the emulators and exporting the app…');
   const { folder } = await startTestStack({ webExport: 'fresh', seeded: true });
-  const inNode = await runJest(folder);
-  const inBrowser = await runPlaywright(folder);
-  const failed = inNode.failed + inBrowser.failed;
-  console.log(`\n${inNode.passed + inBrowser.passed} passed, ${failed} failed`);
-  return failed === 0 ? 0 : 1;
+  const tallies = [await runJest(folder), await checkRuleCoverage(), await runPlaywright(folder)];
+  const count = (outcome: keyof Tally) => tallies.reduce((sum, each) => sum + each[outcome], 0);
+  console.log(`\n${count('passed')} passed, ${count('failed')} failed`);
+  return count('failed') === 0 ? 0 : 1;
 });

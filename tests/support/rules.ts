@@ -7,6 +7,7 @@ import { setLogLevel, type Firestore } from 'firebase/firestore';
 
 import { trustAdminId } from '@domain/places/trustAdmin';
 
+import { rulesProjectOf } from '../../dev/scripts/ruleCoverage';
 import { currentStack, HOST, ROOT } from '../../dev/stack';
 
 export const TRUST = 'trust';
@@ -46,10 +47,6 @@ const cast: Documents = {
   ...link(TRUST, 'admin'),
   ...link(OTHER_TRUST, 'otherAdmin'),
 };
-
-/** The project in which a file of tests/rules keeps its data and its rule coverage. */
-export const rulesProjectOf = (testFile: string): string =>
-  `demo-rules-${path.basename(testFile, '.test.ts').toLowerCase().replace(/\W/g, '-')}`;
 
 /** The rules, on a project that only this test file uses. Call it at the top of the file. */
 export function testRules() {
