@@ -25,3 +25,22 @@ export const ownPhotos = defineQuery(photos, {
   where: [['placeId', '==']],
   orderBy: [['createdAt', 'desc']],
 });
+
+// Each takes the trust, and then what its rows repeat of it.
+
+export const postsUpToDate = defineQuery(posts, {
+  where: [
+    ['placeId', '=='],
+    ['visible', '=='],
+    ['placeName', '=='],
+    ['lat', '=='],
+    ['lon', '=='],
+  ],
+});
+
+export const photosUpToDate = defineQuery(photos, {
+  where: [
+    ['placeId', '=='],
+    ['visible', '=='],
+  ],
+});
