@@ -15,6 +15,7 @@ import { currentStack } from '../../dev/stack';
 import { product } from '../../functions/src/backend';
 import { runJobs } from '../../functions/src/core/jobs';
 import { testClock } from './clock';
+import { emptyDatabase } from './emptyDatabase';
 
 const overTheWire = (value: unknown) => JSON.parse(JSON.stringify(value ?? null));
 
@@ -67,8 +68,7 @@ export function isolatedBackend() {
 
   /** Forgets every document, file and message. */
   async function reset() {
-    const database = `${stack.env.FIRESTORE_EMULATOR_HOST}/emulator/v1/projects/${projectId}`;
-    await fetch(`http://${database}/databases/(default)/documents`, { method: 'DELETE' });
+    await emptyDatabase(projectId);
     rmSync(folder, { recursive: true, force: true });
     seenByTriggers.clear();
   }

@@ -46,8 +46,10 @@ export async function requireTrustAdmin(
   placeId: string,
   leastRole: AdminRole = 'editor',
 ): Promise<TrustAdmin> {
-  const user = await requireUser(context, caller);
-  const link = await getRow(context.db, trustAdmins, trustAdminId(placeId, user.id));
+  const [user, link] = await Promise.all([
+    requireUser(context, caller),
+    caller.uid ? getRow(context.db, trustAdmins, trustAdminId(placeId, caller.uid)) : null,
+  ]);
   if (link?.userId !== user.id) throw notAllowed();
   if (leastRole === 'owner' && link.role !== 'owner') throw notAllowed();
   return link;
