@@ -13,7 +13,10 @@ export function useOfflineCopy<Data>(
 ): boolean {
   const client = useQueryClient();
   const hash = hashKey(queryKey);
-  const [restoredHash, setRestoredHash] = useState<string>();
+  // A filled cache has nothing to wait for, and waiting would render the whole screen again.
+  const [restoredHash, setRestoredHash] = useState(() =>
+    client.getQueryData(queryKey) === undefined ? undefined : hash,
+  );
 
   useEffect(() => {
     if (!copy) return;

@@ -40,11 +40,12 @@ export function RootStack() {
       {isOnboarded ? (
         <>
           <Stack.Screen name="Tabs" component={Tabs} />
-          {Object.entries(areaScreens).map(([name, { screen }]) => (
+          {Object.entries(areaScreens).map(([name, { screen, options }]) => (
             <Stack.Screen
               key={name}
               name={name as keyof Routes}
               getComponent={screen as () => ComponentType}
+              options={options}
             />
           ))}
         </>

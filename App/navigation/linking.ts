@@ -3,7 +3,7 @@ import type { LinkingOptions } from '@react-navigation/native';
 import { areaScreens, type Routes } from './routes';
 
 const areaPaths = Object.fromEntries(
-  Object.entries(areaScreens).map(([name, { screen, ...link }]) => [name, link]),
+  Object.entries(areaScreens).map(([name, { screen, options, ...link }]) => [name, link]),
 );
 
 export const linking: LinkingOptions<Routes> = {
