@@ -81,7 +81,11 @@ describe('the library', () => {
       { id: 'B', keptIn: 'saved', version: '1', isOutdated: true, sect: 'other' },
       { id: 'z', keptIn: 'online', isOutdated: false },
     ]);
-    expect(stateOf(entries, 'logassa')).toMatchObject({ keptIn: 'shelf', isOutdated: true });
+    expect(stateOf(entries, 'logassa')).toMatchObject({
+      keptIn: 'shelf',
+      isOutdated: true,
+      sect: 'shwetambar',
+    });
   });
 
   test("lends the shelf's meanings to the same verses of the operator's edition, and to no other", () => {

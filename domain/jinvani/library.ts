@@ -26,7 +26,13 @@ export const onShelf = (id: string): SacredText | undefined => shelf.find((text)
 const byLatinTitle = (one: TextLabel, other: TextLabel): number =>
   one.titleLatin.toLowerCase() < other.titleLatin.toLowerCase() ? -1 : 1;
 
-/** The shelf in its own order, then all other texts by title. The catalogue's labels prevail. */
+/** A shelf text's id stands for one sect's wording, whatever a later edition of it is marked with. */
+export function withShelfSect<Text extends TextLabel>(text: Text): Text {
+  const original = onShelf(text.id);
+  return original ? { ...text, sect: original.sect, recension: original.recension } : text;
+}
+
+/** The shelf in its own order, then all other texts by title. The catalogue's names prevail. */
 export function listTexts(
   published: readonly CatalogueEntry[],
   saved: readonly TextHead[],
@@ -46,7 +52,10 @@ export function listTexts(
     entries.set(entry.id, { ...entry, keptIn, version, verseCount, isOutdated });
   }
   const all = [...entries.values()];
-  return [...all.slice(0, shelf.length), ...all.slice(shelf.length).sort(byLatinTitle)];
+  return [
+    ...all.slice(0, shelf.length).map(withShelfSect),
+    ...all.slice(shelf.length).sort(byLatinTitle),
+  ];
 }
 
 const outlineOf = (verse: Verse): string => consonantsOf(lineSound(verse.text));

@@ -1,4 +1,4 @@
-import { onShelf, withShelfMeanings } from '@domain/jinvani/library';
+import { onShelf, withShelfMeanings, withShelfSect } from '@domain/jinvani/library';
 import { textOf, type Edition } from '@domain/jinvani/published';
 import type { SacredText } from '@domain/jinvani/text';
 
@@ -43,7 +43,7 @@ export async function textOnPhone(textId: string): Promise<SacredText | undefine
   await restoreLibrary();
   const head = savedHead(textId);
   const saved = head && (await readSavedEdition(head));
-  if (saved) return withShelfMeanings(textOf(saved));
+  if (saved) return withShelfMeanings(withShelfSect(textOf(saved)));
   // A damaged copy is mended by saving it again.
   if (head) void setSaved(textId, true);
   return onShelf(textId);
