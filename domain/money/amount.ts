@@ -12,13 +12,18 @@ export const customaryAmountsPaise = [101, 251, 501, 1100, 2100, 5100].map(
 /** Any stored sum of money. */
 export const paiseSchema = z.int().nonnegative();
 
+export const wholeRupeesUpTo = (maxPaise: number, tooLarge: MessageKey) =>
+  z
+    .number('giving:error.amountNotNumber')
+    .nonnegative({ error: 'giving:error.amountNegative', abort: true })
+    .max(maxPaise, { error: tooLarge, abort: true })
+    .refine((paise) => paise % RUPEE === 0, { error: 'giving:error.amountHasPaise', abort: true });
+
 /** What one payment may be: whole rupees, from ₹1 to ₹10,00,000. */
-export const payableSchema = z
-  .number('giving:error.amountNotNumber')
-  .nonnegative({ error: 'giving:error.amountNegative', abort: true })
-  .max(MAX_PAYMENT_PAISE, { error: 'giving:error.amountTooLarge', abort: true })
-  .refine((paise) => paise % RUPEE === 0, { error: 'giving:error.amountHasPaise', abort: true })
-  .min(RUPEE, 'giving:error.amountTooSmall');
+export const payableSchema = wholeRupeesUpTo(MAX_PAYMENT_PAISE, 'giving:error.amountTooLarge').min(
+  RUPEE,
+  'giving:error.amountTooSmall',
+);
 
 const TYPED_MAX = 40;
 const rupeeWord = '₹|(?:₨|rs|re|inr|rupees?|रु|रू|रुपये|रुपए|રૂ|રુ|રૂપિયા|ರೂ|ರೂಪಾಯಿ|ரூ|ரூபாய்)\\.?';
@@ -54,13 +59,13 @@ export const typedPaiseSchema = z.string().transform((typed, context) => {
 /** A form's amount field: text in, payable paise out. */
 export const typedAmountSchema = typedPaiseSchema.pipe(payableSchema);
 
-/** `1,00,000`. Grouped here because `Intl` on a phone depends on its system's locale data. */
-export function formatFigure(paise: number): string {
+/** `₹1,00,000` in every language. Grouped here, since a phone's `Intl` depends on its locale data. */
+export function formatRupees(paise: number): string {
   const size = Math.abs(paise);
   const rupees = String(Math.floor(size / RUPEE)).replace(/\B(?=(\d\d)*\d{3}$)/g, ',');
   const fraction = size % RUPEE ? `.${String(size % RUPEE).padStart(2, '0')}` : '';
-  return `${paise < 0 ? '-' : ''}${rupees}${fraction}`;
+  return `${paise < 0 ? '-' : ''}₹${rupees}${fraction}`;
 }
 
-/** `₹1,00,000`, the same in every language. */
-export const formatRupees = (paise: number): string => formatFigure(paise).replace(/^-?/, '$&₹');
+/** Without commas, which would stand in the wrong places as soon as a digit is changed. */
+export const editableRupees = (paise: number): string => (paise > 0 ? String(paise / RUPEE) : '');

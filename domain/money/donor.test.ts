@@ -13,6 +13,15 @@ it('cleans the name and the PAN, and takes a blank as absent', () => {
 });
 
 it.each([
+  ['PAN: ABCDE1234F', 'ABCDE1234F'],
+  ['Pan No. abcde 1234 f', 'ABCDE1234F'],
+  ['PAN NOPQR1234F', 'NOPQR1234F'],
+  ['PANPS1234F', 'PANPS1234F'],
+])('reads the PAN in "%s"', (pan, clean) => {
+  expect(donorSchema.parse({ ...typed, pan }).pan).toBe(clean);
+});
+
+it.each([
   [{ name: ' ' }, 'giving:error.nameMissing'],
   [{ name: 'a'.repeat(81) }, 'common:error.nameTooLong'],
   [{ pan: 'ABCD12345F' }, 'common:error.panFormat'],

@@ -20,3 +20,6 @@ export type Donor = z.infer<typeof donorSchema>;
 /** A name without its case, dots and spare spaces, for telling whether two are the same. */
 export const plainName = (name: string): string =>
   asOneLine(name.toLowerCase().replace(/[.,()-]/g, ' '));
+
+export const isSameName = (one: string, other: string): boolean =>
+  plainName(one) === plainName(other);

@@ -2,8 +2,11 @@ import { z } from 'zod';
 
 import { toLatinDigits } from '../core/digits';
 
+// As it is copied from a message. A PAN of its own may begin with these three letters.
+const label = /^PAN(CARD)?(NO|NUMBER)?[.:]*(?=[A-Z]{5}\d)/;
+
 export const cleanPan = (typed: string): string =>
-  toLatinDigits(typed).replace(/[\s-]/g, '').toUpperCase();
+  toLatinDigits(typed).replace(/[\s-]/g, '').toUpperCase().replace(label, '');
 
 export const panSchema = z
   .string()

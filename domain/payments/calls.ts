@@ -50,8 +50,8 @@ const checkedSchema = z.object({ payment: paymentSchema, receipts: z.array(recei
 export type Checked = z.infer<typeof checkedSchema>;
 
 /** The link expires, so ask for it at the tap and keep it nowhere. */
-const pdfLinkSchema = z.object({ url: z.string(), fileName: z.string() });
-export type PdfLink = z.infer<typeof pdfLinkSchema>;
+export const fileLinkSchema = z.object({ url: z.string(), fileName: z.string() });
+export type PdfLink = z.infer<typeof fileLinkSchema>;
 
 const statementSummarySchema = z.object({
   /** Stands for the donor within that year, without showing their PAN. */
@@ -68,13 +68,13 @@ export const givingCalls = defineCalls('giving', {
   startDonation: { input: startDonationSchema, output: startedSchema },
   startPledgePayment: { input: startPledgePaymentSchema, output: startedSchema },
   recheck: { input: z.strictObject({ paymentId: idSchema }), output: checkedSchema },
-  receiptPdf: { input: z.strictObject({ receiptId: idSchema }), output: pdfLinkSchema },
+  receiptPdf: { input: z.strictObject({ receiptId: idSchema }), output: fileLinkSchema },
   statements: {
     input: z.strictObject({ financialYear: financialYearSchema }),
     output: z.object({ statements: z.array(statementSummarySchema) }),
   },
   statementPdf: {
     input: z.strictObject({ financialYear: financialYearSchema, donorKey: idSchema }),
-    output: pdfLinkSchema,
+    output: fileLinkSchema,
   },
 });

@@ -4,7 +4,7 @@ import { defineCollection, idSchema } from '../core/collections';
 import { paiseSchema } from '../money/amount';
 
 /** The part of a receipt that went to no pledge. Written at settlement, under the receipt's id. */
-export const donationSchema = z.object({
+const donationSchema = z.object({
   id: idSchema,
   paymentId: idSchema,
   userId: idSchema.nullable(),
@@ -15,5 +15,4 @@ export const donationSchema = z.object({
   pan: z.string().nullable(),
   status: z.enum(['settled', 'reversed']),
 });
-export type Donation = z.infer<typeof donationSchema>;
 export const donations = defineCollection('donations', donationSchema);

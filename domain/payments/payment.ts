@@ -11,7 +11,7 @@ export const RECHECK_EVERY = 10 * SECOND;
 export const RECHECK_FOR = 2 * MINUTE;
 
 /** `held`: the gateway took another amount than the order's, and the operator has to decide. */
-export const paymentStatuses = [
+const paymentStatuses = [
   'created',
   'pending',
   'held',
@@ -21,11 +21,21 @@ export const paymentStatuses = [
   'refunded',
 ] as const;
 export type PaymentStatus = (typeof paymentStatuses)[number];
-export const unfinishedStatuses: readonly PaymentStatus[] = ['created', 'pending', 'held'];
+/** Each of these can still become paid. */
+export const unfinishedStatuses = ['created', 'pending', 'held', 'failed', 'expired'] as const;
 
-export const paymentModes = ['upi', 'card', 'netbanking', 'wallet', 'other'] as const;
+const paymentModes = ['upi', 'card', 'netbanking', 'wallet', 'other'] as const;
 export const paymentModeSchema = z.enum(paymentModes);
 export type PaymentMode = z.infer<typeof paymentModeSchema>;
+
+/** For papers and exports, which are in English for the tax office. */
+export const modeNames: Record<PaymentMode, string> = {
+  upi: 'UPI',
+  card: 'Card',
+  netbanking: 'Net banking',
+  wallet: 'Wallet',
+  other: 'Other electronic',
+};
 
 /** What a payment gives to one category. Each line gets one receipt. */
 const paymentLineSchema = z.object({
@@ -71,11 +81,16 @@ export const paymentSchema = z.object({
   /** `paidAt`, or `createdAt` until then. It orders the history and decides `financialYear`. */
   datedAt: instantSchema,
   financialYear: financialYearSchema,
+  /** The next try at the same gift. From then on the donor is not asked to pay this one. */
+  replacedBy: idSchema.nullable().default(null),
   /** When the sweep next asks the gateway. */
   nextCheckAt: instantSchema.nullable(),
 });
 export type Payment = z.infer<typeof paymentSchema>;
 export const payments = defineCollection('payments', paymentSchema);
+
+export const purposeOf = ({ lines }: Payment): string =>
+  lines.map(({ categoryName }) => categoryName).join(', ');
 
 /** What the donor is told. `unpaid`: the checkout is open, and nothing has been tried in it. */
 export type PaymentOutcome = 'unpaid' | 'processing' | 'paid' | 'failed' | 'expired' | 'refunded';

@@ -6,7 +6,7 @@ import { defineCollection, idSchema } from '../core/collections';
  * A payment's donor in full, under the payment's id. Only its owner reads it, for Donate again,
  * and it must never be kept on the phone. It is removed with the account.
  */
-export const paymentDonorSchema = z.object({
+const paymentDonorSchema = z.object({
   id: idSchema,
   userId: idSchema,
   name: z.string(),

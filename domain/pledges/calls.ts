@@ -4,6 +4,7 @@ import { defineCalls } from '../core/calls';
 import { idSchema } from '../core/collections';
 import { instantSchema } from '../core/time';
 import { tallySchema } from '../money/tally';
+import { fileLinkSchema } from '../payments/calls';
 import {
   bookFilterSchema,
   pledgeFilterSchema,
@@ -33,9 +34,6 @@ const onePledge = z.strictObject({ pledgeId: idSchema });
 const oneTrustPledge = onePledge.extend({ placeId: idSchema });
 const changed = z.object({ pledge: trustPledgeSchema });
 export const pledgeCursorSchema = z.tuple([instantSchema, idSchema]).nullable();
-/** The link expires, so ask for it at the tap and keep it nowhere. */
-const exported = z.object({ url: z.string(), fileName: z.string() });
-
 export const pledgeCalls = defineCalls('pledges', {
   promise: { input: promiseSchema, output: changed },
   withdraw: { input: onePledge, output: z.object({}) },
@@ -67,8 +65,8 @@ export const pledgeCalls = defineCalls('pledges', {
   },
   pledgeTotals: { input: pledgeFilterSchema, output: pledgeTotalsSchema },
   paymentTotals: { input: bookFilterSchema, output: tallySchema },
-  exportPledges: { input: pledgeFilterSchema, output: exported },
-  exportPayments: { input: bookFilterSchema, output: exported },
+  exportPledges: { input: pledgeFilterSchema, output: fileLinkSchema },
+  exportPayments: { input: bookFilterSchema, output: fileLinkSchema },
 });
 
 type PledgeActions = typeof pledgeCalls.actions;

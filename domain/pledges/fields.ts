@@ -4,20 +4,19 @@ import { parseMobile } from '../account/mobile';
 import { personNameSchema } from '../account/user';
 import { formatUserCode, parseUserCode } from '../account/userCode';
 import { toLatinDigits } from '../core/digits';
-import { RUPEE } from '../money/amount';
+import { RUPEE, wholeRupeesUpTo } from '../money/amount';
 import { asOneLine } from '../money/remark';
 
 /** Above one payment's limit, since a large boli is paid in parts. */
-export const MAX_PLEDGE_PAISE = 50_00_00_000 * RUPEE;
+const MAX_PLEDGE_PAISE = 50_00_00_000 * RUPEE;
 const REASON_MAX = 120;
 const CONTACT_MAX = 40;
 
 /** What a pledge may stand at. It is zero after all of it was paid in cash. */
-export const standingPaiseSchema = z
-  .number('giving:error.amountNotNumber')
-  .nonnegative({ error: 'giving:error.amountNegative', abort: true })
-  .max(MAX_PLEDGE_PAISE, { error: 'pledges:error.amountTooLarge', abort: true })
-  .refine((paise) => paise % RUPEE === 0, { error: 'giving:error.amountHasPaise', abort: true });
+export const standingPaiseSchema = wholeRupeesUpTo(
+  MAX_PLEDGE_PAISE,
+  'pledges:error.amountTooLarge',
+);
 
 export const pledgedPaiseSchema = standingPaiseSchema.min(RUPEE, 'giving:error.amountTooSmall');
 

@@ -95,7 +95,7 @@ export const isUnpaid = ({ status }: Standing): boolean => status === 'open';
 export const originalPaiseOf = (pledge: Pick<Pledge, 'amountPaise' | 'adjustments'>): number =>
   pledge.adjustments[0]?.fromPaise ?? pledge.amountPaise;
 
-export const isAnonymised = ({ devoteeName }: Pledge): boolean => devoteeName === null;
+const isAnonymised = ({ devoteeName }: Pledge): boolean => devoteeName === null;
 
 /** The fields that end a pledge at what has been paid on it. */
 export const closingAt = (paidPaise: number): Partial<Pledge> =>
@@ -110,7 +110,7 @@ export function pledgeChangeAfter(pledge: Pledge, sharePaise: number): Partial<P
 }
 
 /** What one pledge took of one payment. Written at settlement, and only if it took something. */
-export const pledgeAllocationSchema = z.object({
+const pledgeAllocationSchema = z.object({
   id: idSchema,
   paymentId: idSchema,
   pledgeId: idSchema,

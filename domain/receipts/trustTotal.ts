@@ -5,7 +5,7 @@ import { financialYearSchema } from '../money/financialYear';
 import { sumTallies, type Tally, tallySchema, tallyUnder } from '../money/tally';
 
 /** A trust's receipts, less void ones, in one financial year or on one day. */
-export const trustTotalSchema = z.object({
+const trustTotalSchema = z.object({
   id: idSchema,
   placeId: idSchema,
   financialYear: financialYearSchema,

@@ -17,7 +17,7 @@ test('the history has totals by year, filters, void receipts and statements', as
   const gaushala = await makeTrust(server, { name: 'Pariksha Gaushala' }, ['Gau Gras']);
   await donor.give(2100, { at: at - DAY, donor: ramesh });
   await donor.give(1100, { at });
-  await reversePayment(server, (await donor.give(5100, { at: at - 2 * DAY })).id);
+  const refunded = await donor.give(5100, { at: at - 2 * DAY });
   await donor.give(251, { category: gaushala.categories[0] });
   await app.open('daan', { as: donor.user });
   const rows = page.getByTestId('payment-row');
@@ -26,11 +26,15 @@ test('the history has totals by year, filters, void receipts and statements', as
 
   await page.getByTestId('filter-year').click();
   await page.getByRole('radio', { name: '2024-25' }).click();
-  await expect(page.getByTestId('year-2024-25')).toContainText(/2 gifts.*₹3,200/);
+  await expect(page.getByTestId('year-2024-25')).toContainText(/3 gifts.*₹8,300/);
   await expect(rows.filter({ hasText: 'Gau Gras' })).toHaveCount(0);
-  await page.getByTestId('open-refunded').click();
+  await expect(rows.filter({ hasText: '₹2,100' })).toContainText(ramesh.name);
+  await reversePayment(server, refunded.id);
+  await page.getByTestId('open-paid').filter({ hasText: '₹5,100' }).click();
   await expect(page.getByTestId('receipt')).toContainText('This receipt is void');
   await button(page, 'Back').click();
+  await expect(page.getByTestId('open-refunded')).toBeVisible();
+  await expect(page.getByTestId('year-2024-25')).toContainText(/2 gifts.*₹3,200/);
 
   await page.getByTestId('year-2024-25').click();
   await expect(page.getByTestId('statement')).toHaveText([/321L.*₹2,100/, /234F.*₹1,100/]);

@@ -132,9 +132,8 @@ test('the same gift can be given again on purpose, and a wrong amount is held', 
   app,
   donor,
 }) => {
-  await donor.give(501, { outcome: 'pending' });
-  await app.open(`donate/${donor.place.id}`, { as: donor.user });
-  await chooseGift(page);
+  const { id } = await donor.give(501, { outcome: 'pending' });
+  await app.open(`donate/${donor.place.id}?repeatPaymentId=${id}`, { as: donor.user });
   await button(page, 'Pay ₹501').click();
   await button(page, 'Give another ₹501').click();
   await playCheckout(page, 'wrongAmount');

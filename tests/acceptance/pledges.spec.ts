@@ -120,7 +120,7 @@ test('check 9: a failed payment changes no pledge, and is tried again with its e
   await shareOf(page, both[0]).fill('100');
   await expect(page.getByTestId('pay')).toBeDisabled();
   await page.getByRole('button', { name: 'Make the amount ₹600' }).click();
-  await expect(page.getByTestId('footer-note')).toContainText('1 receipt for');
+  await expect(page.getByText('You will get 1 receipt.')).toBeVisible();
   await page.getByTestId('pay').click();
   await playCheckout(page, 'fail');
 

@@ -38,6 +38,12 @@ test('a sign-in outlasts a restart, and sign-out leaves nothing of the account',
   await page.getByLabel('PAN (optional)').fill('abcde 1234 f');
   await page.getByRole('button', { name: 'Back' }).click();
   await page.getByRole('button', { name: 'Stay here' }).click();
+  await page.getByLabel('Your name').fill('');
+  await expect(page.getByLabel('PAN (optional)')).toHaveValue('');
+  await page.getByRole('button', { name: 'It is the same person' }).click();
+  await page.getByRole('button', { name: 'Save' }).click();
+  await expect(page.getByRole('alert')).toHaveText('Enter the name for the receipt.');
+  await page.getByLabel('Your name').fill('Ashaben Jain');
   await page.getByRole('button', { name: 'Save' }).click();
   await expect(page.getByText('Saved', { exact: true })).toBeVisible();
 

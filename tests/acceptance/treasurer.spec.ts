@@ -28,8 +28,13 @@ test('a treasurer records bolis from the keyboard, loses none to the network, an
   await expect(page.getByTestId('footer-note')).toHaveText('Saved: Kanta Devi, ₹5,100');
   await expect(page.getByRole('radio', { name: 'Bhojan' })).toBeChecked();
 
-  await app.network('dropping');
+  await app.network('silent');
   await typeIn(page, freshMobile(), 'Mohan Lal', '1100');
+  await expect(page.getByTestId('save-and-next')).toBeDisabled();
+  await page.keyboard.type('98');
+  await expect(page.getByTestId('amount')).toHaveValue('1100');
+  await app.network('dropping');
+  await page.getByTestId('save-and-next').click();
   await expect(page.getByTestId('footer-note')).toContainText('No answer came');
   await app.network('normal');
   await page.getByTestId('save-and-next').click();

@@ -9,6 +9,10 @@ const letter = /[A-Za-z]/;
 const digit = /[\d०-९૦-૯೦-೯௦-௯]/;
 const panMask = [letter, letter, letter, letter, letter, digit, digit, digit, digit, letter];
 
+/** A mask skips what does not fit, and so would make a wrong PAN out of a longer text. */
+const maskFor = (typed = '') =>
+  typed.length > panMask.length ? typed.split('').map(() => /./) : panMask;
+
 export function PanField<Typed extends FieldValues, Clean>(
   props: Omit<FormFieldProps<Typed, Clean>, 'label'>,
 ) {
@@ -17,8 +21,7 @@ export function PanField<Typed extends FieldValues, Clean>(
     <FormField
       label={t('panLabel')}
       placeholder="ABCDE1234F"
-      mask={panMask}
-      // The mask's own length would cut a pasted PAN that has spaces in it.
+      mask={maskFor}
       maxLength={40}
       tidy={cleanPan}
       autoCapitalize="characters"

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { NAME_MAX } from '@domain/account/user';
 import { formatRupees } from '@domain/money/amount';
-import { outcomeOf } from '@domain/payments/payment';
+import { outcomeOf, purposeOf } from '@domain/payments/payment';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
@@ -18,7 +18,7 @@ import { useUserId } from '@/state/sessionStore';
 import { FooterNote } from './FooterNote';
 import { LeaveGuard } from './LeaveGuard';
 
-function SameGiftSheet({ payment, show, giveAgain, dismiss }: SameGift) {
+function SameGiftSheet({ payment, amountPaise, show, giveAgain, dismiss }: SameGift) {
   const { t } = useTranslation('giving');
   const outcome = outcomeOf(payment);
   const standing = outcome === 'unpaid' || outcome === 'paid' ? outcome : 'processing';
@@ -27,8 +27,13 @@ function SameGiftSheet({ payment, show, giveAgain, dismiss }: SameGift) {
   return (
     <Sheet title={t('same.title')} onClose={dismiss} testID="same-gift">
       <AppText>{`${t('same.started', { amount, when })} ${t(`same.${standing}`)}`}</AppText>
+      <AppText variant="strong">{`${purposeOf(payment)} · ${payment.donorName}`}</AppText>
       <Button label={t('same.show')} onPress={show} />
-      <Button kind="outline" label={t('same.giveAgain', { amount })} onPress={giveAgain} />
+      <Button
+        kind="outline"
+        label={t('same.giveAgain', { amount: formatRupees(amountPaise) })}
+        onPress={giveAgain}
+      />
     </Sheet>
   );
 }
@@ -38,15 +43,24 @@ interface PayFooterProps {
   /** Undefined while what is typed is no amount. */
   amountPaise: number | undefined;
   /** Said again here, since its field is below the fold and a family shares the phone. */
-  donorName?: string;
+  donorName: string;
+  receiptCount?: number;
   disabled?: boolean;
-  hasUnsavedWork?: boolean;
+  hasUnsavedWork: boolean;
   onPay: () => void;
 }
 
 /** The foot of a form that ends in a payment, with the questions that paying or leaving may raise. */
 export function PayFooter(props: PayFooterProps) {
-  const { checkout, amountPaise, donorName, disabled, hasUnsavedWork = false, onPay } = props;
+  const {
+    checkout,
+    amountPaise,
+    donorName,
+    receiptCount = 1,
+    disabled,
+    hasUnsavedWork,
+    onPay,
+  } = props;
   const { t } = useTranslation('giving');
   const navigation = useNavigation();
   const errorText = useErrorText();
@@ -55,7 +69,7 @@ export function PayFooter(props: PayFooterProps) {
   const { error } = checkout;
   const failure = isUnreachable(error) ? t('pay.notStarted') : error ? errorText(error) : undefined;
   const obstacle = isOnline ? failure : t('pay.offline');
-  const name = donorName?.trim().slice(0, NAME_MAX);
+  const name = donorName.trim().slice(0, NAME_MAX);
   const label = amountPaise
     ? t('pay.amount', { amount: formatRupees(amountPaise) })
     : t('pay.plain');
@@ -64,9 +78,7 @@ export function PayFooter(props: PayFooterProps) {
     <>
       <FooterNote text={obstacle} color={isOnline ? 'bad' : 'inkSoft'} testID="pay-note" />
       {name && !obstacle && !disabled ? (
-        <AppText variant="label" color="inkSoft" align="center" maxScale={1.4}>
-          {t('pay.receiptFor', { name })}
-        </AppText>
+        <FooterNote color="inkSoft" text={t('pay.receiptFor', { name, count: receiptCount })} />
       ) : null}
       <Button
         icon={isSignedIn ? 'lock-closed' : undefined}

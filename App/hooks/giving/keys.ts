@@ -17,6 +17,14 @@ export const givingKeys = {
 export function refreshAfterResult(client: QueryClient, userId: UserId): void {
   void client.invalidateQueries({
     queryKey: [ACCOUNT, userId],
-    predicate: ({ queryKey }) => queryKey[2] !== 'payment',
+    predicate: ({ queryKey }) => queryKey[2] !== 'payment' && queryKey[2] !== 'receipt',
+  });
+}
+
+/** A refusal may mean that the trust was suspended, or a category closed, since it was read. */
+export function refreshTrust(client: QueryClient, placeId: string): void {
+  void client.invalidateQueries({
+    queryKey: ['places'],
+    predicate: ({ queryKey }) => queryKey.includes(placeId),
   });
 }

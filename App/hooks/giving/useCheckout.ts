@@ -5,12 +5,14 @@ import { useEffect, useState } from 'react';
 import type { StartDonation, StartPledgePayment } from '@domain/payments/calls';
 import type { Payment } from '@domain/payments/payment';
 
+import { pledgesKey } from '@/hooks/pledges/usePledgesKey';
 import { useProfileChange } from '@/hooks/useProfile';
 import { openCheckout } from '@/services/giving/checkoutBrowser';
 import { startPayment } from '@/services/giving/payments';
 import { newId } from '@/services/ids';
+import { useUserId } from '@/state/sessionStore';
 
-import { givingKeys } from './keys';
+import { givingKeys, refreshTrust } from './keys';
 
 // iOS cannot present the browser over a sheet that is still closing.
 const SCREEN_CHANGE_MS = 350;
@@ -20,6 +22,8 @@ type Gift = Omit<StartDonation, Bookkeeping> | Omit<StartPledgePayment, Bookkeep
 
 export interface SameGift {
   payment: Payment;
+  /** Of the new gift, which for a pledge need not be the earlier one's. */
+  amountPaise: number;
   show: () => void;
   giveAgain: () => void;
   dismiss: () => void;
@@ -40,6 +44,7 @@ export interface Checkout {
 export function useCheckout(retryOf: string | null = null): Checkout {
   const navigation = useNavigation();
   const client = useQueryClient();
+  const userId = useUserId();
   const profileChange = useProfileChange();
   const [keyOfContent] = useState(() => new Map<string, string>());
   const [leavingFor, setLeavingFor] = useState<{ payment: Payment; opensBrowser: boolean }>();
@@ -59,6 +64,10 @@ export function useCheckout(retryOf: string | null = null): Checkout {
         client.setQueryData(key, { payment, receipts: [] });
       }
       if (next !== 'confirm') setLeavingFor({ payment, opensBrowser: next === 'checkout' });
+    },
+    onError(_error, { gift }) {
+      refreshTrust(client, gift.placeId);
+      void client.invalidateQueries({ queryKey: pledgesKey(userId) });
     },
   });
 
@@ -83,6 +92,7 @@ export function useCheckout(retryOf: string | null = null): Checkout {
     sameGift: isAsking
       ? {
           payment: start.data.payment,
+          amountPaise: start.variables.gift.amountPaise,
           show: () => setLeavingFor({ payment: start.data.payment, opensBrowser: false }),
           giveAgain: () => start.mutate({ gift: start.variables.gift, evenIfPending: true }),
           dismiss: start.reset,

@@ -2,10 +2,9 @@ import { useEffect, useRef, useState } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 
 import type { User } from '@domain/account/user';
-import { plainName, type Donor } from '@domain/money/donor';
+import { isSameName, plainName, type Donor } from '@domain/money/donor';
 
 const hasTaxDetails = ({ pan, address }: Donor) => Boolean(pan || address);
-const isSameName = (one: string, other: string) => plainName(one) === plainName(other);
 const donorOf = ({ displayName, pan, address }: User): Donor => ({
   name: displayName,
   pan,

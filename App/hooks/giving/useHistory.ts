@@ -1,4 +1,4 @@
-import { skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { givingCalls } from '@domain/payments/calls';
@@ -11,7 +11,6 @@ import { pagesOf } from '@/services/firebase/pages';
 import {
   readGivingSummary,
   readHistory,
-  readLaterTry,
   watchLatest,
   type HistoryFilter,
 } from '@/services/giving/history';
@@ -65,16 +64,6 @@ export function useHistory(userId: string, filter: HistoryFilter): PagedRows<Pay
   });
   useLateResults(userId, list.data);
   return list;
-}
-
-/** "Payment failed" is often opened from its push only after the next try has gone through. */
-export function useLaterTry(payment: Payment) {
-  const { id, userId } = payment;
-  return useQuery({
-    queryKey: [...givingKeys.history(userId), 'after', id],
-    queryFn: userId && !isUndecided(payment) ? () => readLaterTry(userId, payment) : skipToken,
-    gcTime: 0,
-  });
 }
 
 export const useGivingSummary = (userId: string) =>

@@ -1,4 +1,4 @@
-import { hashKey, useMutation } from '@tanstack/react-query';
+import { hashKey, useMutation, useQueryClient } from '@tanstack/react-query';
 
 import { receiptSchema, type Receipt } from '@domain/receipts/receipt';
 
@@ -7,7 +7,7 @@ import { printPaper, readReceipt, sharePaper, type Paper } from '@/services/givi
 import { defineOfflineCopy } from '@/services/storage/offlineCopy';
 import { useUserId } from '@/state/sessionStore';
 
-import { givingKeys } from './keys';
+import { givingKeys, refreshAfterResult } from './keys';
 
 const copy = defineOfflineCopy({
   name: 'receipts',
@@ -16,12 +16,20 @@ const copy = defineOfflineCopy({
   budget: 100_000,
 });
 
-export const useReceipt = (receiptId: string) =>
-  useKeptQuery({
-    queryKey: givingKeys.receipt(useUserId(), receiptId),
-    queryFn: () => readReceipt(receiptId),
+export function useReceipt(receiptId: string) {
+  const userId = useUserId();
+  const client = useQueryClient();
+  return useKeptQuery({
+    queryKey: givingKeys.receipt(userId, receiptId),
+    async queryFn() {
+      const receipt = await readReceipt(receiptId);
+      // The list that led here may not know of the refund yet.
+      if (receipt.status === 'void') refreshAfterResult(client, userId);
+      return receipt;
+    },
     copy,
   });
+}
 
 /** A receipt that was seen after paying then opens offline from the history too. */
 export const keepReceipt = (data: Receipt): void =>

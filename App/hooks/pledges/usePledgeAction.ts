@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { Refusal } from '@domain/core/refusal';
 import type { PledgeAction, PledgeInput } from '@domain/pledges/calls';
 
+import { refreshTrust } from '@/hooks/giving/keys';
 import { newId } from '@/services/ids';
 import { callPledges } from '@/services/pledges/actions';
 import { useUserId } from '@/state/sessionStore';
@@ -18,6 +19,9 @@ export function usePledgeAction<Action extends PledgeAction>(action: Action) {
   const refetchType = action === 'record' ? 'none' : 'active';
   return useMutation({
     mutationFn: (input: PledgeInput<Action>) => callPledges(action, input),
+    onError(_error, input) {
+      if ('placeId' in input) refreshTrust(client, input.placeId);
+    },
     onSettled: () => void client.invalidateQueries({ queryKey, refetchType }),
   });
 }

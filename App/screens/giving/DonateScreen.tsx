@@ -30,7 +30,6 @@ export function DonateScreen({ route, navigation }: ScreenProps<'Donate'>) {
         categories={open}
         earlier={earlier.data}
         retryOf={retryPaymentId}
-        onRefused={categories.refetch}
       />
     );
   }

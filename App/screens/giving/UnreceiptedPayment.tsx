@@ -14,7 +14,6 @@ import { ErrorNotice, Notice } from '@/components/ui/Notice';
 import { Page } from '@/components/ui/Page';
 import { Stack } from '@/components/ui/Stack';
 import { Loading } from '@/components/ui/States';
-import { useLaterTry } from '@/hooks/giving/useHistory';
 import { useCheckoutReopening, type PaymentResult } from '@/hooks/giving/usePaymentResult';
 import { useDates } from '@/hooks/useDates';
 import { useIsOnline } from '@/state/connectionStore';
@@ -30,7 +29,7 @@ interface UnreceiptedProps {
 
 function GiftCard({ payment }: { payment: Payment }) {
   const { t } = useTranslation('giving');
-  const { placeName, lines, amountPaise, createdAt } = payment;
+  const { placeName, lines, amountPaise, donorName, createdAt } = payment;
   return (
     <Card>
       <Stack gap="none">
@@ -48,6 +47,7 @@ function GiftCard({ payment }: { payment: Payment }) {
         />
       ))}
       {lines.length > 1 && <Fact label={t('total')} value={formatRupees(amountPaise)} />}
+      {donorName ? <Fact label={t('receipt.donor')} value={donorName} /> : null}
     </Card>
   );
 }
@@ -83,8 +83,7 @@ export function UnreceiptedPayment(props: UnreceiptedProps) {
   const { payment, outcome, result } = props;
   const { t } = useTranslation(['giving', 'common']);
   const { toHistory, toPayment, backToForm } = useWaysOn(payment);
-  const { data: later, isLoading: isSeekingLater } = useLaterTry(payment);
-  const { dateTime } = useDates();
+  const laterId = outcome === 'processing' ? null : payment.replacedBy;
   const reopening = useCheckoutReopening(payment);
   const disabled = !useIsOnline();
   const { icon, tone } = outcomeLooks[outcome];
@@ -98,15 +97,9 @@ export function UnreceiptedPayment(props: UnreceiptedProps) {
     );
   }
 
-  const tryAgain = later
-    ? { label: t('same.show'), onPress: () => toPayment(later.id), testID: 'later-try' }
-    : {
-        label: t('common:retry'),
-        onPress: backToForm,
-        disabled,
-        busy: isSeekingLater,
-        testID: 'try-again',
-      };
+  const tryAgain = laterId
+    ? { label: t('same.show'), onPress: () => toPayment(laterId), testID: 'later-try' }
+    : { label: t('common:retry'), onPress: backToForm, disabled, testID: 'try-again' };
   const mainStep = {
     unpaid: { label: t('payment.resume'), onPress: reopening.mutate, disabled, testID: 'resume' },
     processing: { label: t('payment.toHistory'), onPress: toHistory, kind: 'outline' as const },
@@ -126,14 +119,11 @@ export function UnreceiptedPayment(props: UnreceiptedProps) {
           {t(`outcome.${outcome}.title`)}
         </AppText>
         <AppText color="inkSoft" align="center">
-          {t(`outcome.${outcome}.text`)}
+          {t(laterId ? 'payment.replaced' : `outcome.${outcome}.text`)}
         </AppText>
       </Stack>
       <ErrorNotice error={reopening.error} />
       <Progress {...props} />
-      {later && (
-        <Notice tone="good" text={t('payment.madeLater', { when: dateTime(later.datedAt) })} />
-      )}
       <GiftCard payment={payment} />
       {outcome === 'processing' && <PushOffer />}
       {outcome === 'unpaid' && (

@@ -1,10 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
 
 import { AmountField } from '@/components/common/AmountField';
+import { CategoryField } from '@/components/common/CategoryField';
 import { FooterNote } from '@/components/common/FooterNote';
 import { LeaveGuard } from '@/components/common/LeaveGuard';
 import { Button } from '@/components/ui/Button';
@@ -18,7 +20,6 @@ import type { ScreenProps } from '@/navigation/routes';
 import { flash } from '@/state/flashStore';
 import { useUserId } from '@/state/sessionStore';
 
-import { CategoryField } from './parts/CategoryField';
 import { blankPledge, pledgeFormSchema } from './parts/pledgeForm';
 import { PledgeFormGate, type OpenTrust } from './parts/PledgeFormGate';
 
@@ -39,7 +40,7 @@ function NewPledgeForm({ place, categories }: OpenTrust) {
   const save = handleSubmit((pledge) =>
     promise.mutate({ ...pledge, placeId: place.id, idempotencyKey }, { onSettled }),
   );
-  const failure = formState.errors.categoryId?.message ?? promise.error;
+  const scroller = useRef<ScrollView>(null);
 
   useEffect(() => {
     if (savedName && !getValues('devoteeName'))
@@ -58,9 +59,10 @@ function NewPledgeForm({ place, categories }: OpenTrust) {
     <Page
       title={t('new.title')}
       subtitle={place.name}
+      scrollRef={scroller}
       footer={
         <>
-          <FooterNote text={failure && errorText(failure)} />
+          <FooterNote text={promise.error && errorText(promise.error)} />
           <Button
             label={t(isSignedIn ? 'new.save' : 'new.signIn')}
             busy={promise.isPending}
@@ -70,7 +72,13 @@ function NewPledgeForm({ place, categories }: OpenTrust) {
         </>
       }
     >
-      <CategoryField control={control} name="categoryId" categories={categories} />
+      <CategoryField
+        control={control}
+        name="categoryId"
+        label={t('category')}
+        categories={categories}
+        scrollRef={scroller}
+      />
       <AmountField control={control} name="amountPaise" />
       <FormField
         control={control}

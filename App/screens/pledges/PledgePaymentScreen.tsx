@@ -1,4 +1,4 @@
-import { useEffect, useMemo } from 'react';
+import { useMemo } from 'react';
 import { FormProvider, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -12,7 +12,7 @@ import { PayFooter } from '@/components/common/PayFooter';
 import { SignInPrompt } from '@/components/common/SignInPrompt';
 import { Page } from '@/components/ui/Page';
 import { EmptyState, Loaded } from '@/components/ui/States';
-import { useCheckout, type Checkout } from '@/hooks/giving/useCheckout';
+import { useCheckout } from '@/hooks/giving/useCheckout';
 import { useEarlierGift } from '@/hooks/giving/useEarlierGift';
 import { usePlace } from '@/hooks/places/usePlace';
 import { useDuePledges } from '@/hooks/pledges/useOwnPledges';
@@ -30,17 +30,17 @@ interface FormProps {
   pledges: Pledge[];
   firstIds: string[];
   earlier: EarlierGift | null;
-  checkout: Checkout;
 }
 
-function PledgePaymentForm({ place, pledges, firstIds, earlier, checkout }: FormProps) {
+function PledgePaymentForm({ place, pledges, firstIds, earlier }: FormProps) {
   const { t } = useTranslation('pledges');
   const errorText = useErrorText();
+  const checkout = useCheckout(earlier?.payment.id);
   const payment = usePaymentForm(pledges, firstIds, earlier);
   const { form, draft } = payment;
   const { amountPaise, amountFault, shares, fault } = draft;
-  const { dirtyFields } = form.formState;
-  const name = useWatch({ control: form.control, name: 'donor.name' }).trim();
+  const { isDirty } = form.formState;
+  const donorName = useWatch({ control: form.control, name: 'donor.name' });
   const pay = form.handleSubmit(({ donor, remark, remember }) =>
     checkout.pay({ placeId: place.id, amountPaise, shares, donor, remark, remember }),
   );
@@ -52,19 +52,13 @@ function PledgePaymentForm({ place, pledges, firstIds, earlier, checkout }: Form
       footer={
         <>
           {fault && !amountFault && <FooterNote text={errorText(fault)} />}
-          {!fault && name && !checkout.error ? (
-            <FooterNote
-              color="inkSoft"
-              text={t('payment.receiptsFor', { count: draft.receiptCount, name })}
-            />
-          ) : null}
           <PayFooter
             checkout={checkout}
             amountPaise={fault ? undefined : amountPaise}
             disabled={fault !== null}
-            hasUnsavedWork={
-              payment.hasOwnShares || Boolean(dirtyFields.remark ?? dirtyFields.donor)
-            }
+            donorName={donorName}
+            receiptCount={draft.receiptCount}
+            hasUnsavedWork={isDirty || payment.hasOwnShares}
             onPay={pay}
           />
         </>
@@ -93,17 +87,10 @@ export function PledgePaymentScreen({ route }: ScreenProps<'PledgePayment'>) {
   const due = useDuePledges();
   const earlier = useEarlierGift(retryPaymentId);
   const whyClosed = useWhyClosed(placeId);
-  const checkout = useCheckout(retryPaymentId);
   const pledges = useMemo(
     () => due.data?.filter((pledge) => pledge.placeId === placeId),
     [due.data, placeId],
   );
-
-  // A refusal may mean that a pledge was paid or lowered since it was read.
-  const { refetch } = due;
-  useEffect(() => {
-    if (checkout.error) void refetch();
-  }, [checkout.error, refetch]);
 
   if (place.data && !whyClosed && pledges?.length && earlier.data !== undefined) {
     return (
@@ -112,7 +99,6 @@ export function PledgePaymentScreen({ route }: ScreenProps<'PledgePayment'>) {
         pledges={pledges}
         firstIds={pledgeIds}
         earlier={earlier.data}
-        checkout={checkout}
       />
     );
   }

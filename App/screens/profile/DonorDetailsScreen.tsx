@@ -1,15 +1,15 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm } from 'react-hook-form';
+import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { profileSchema, type User } from '@domain/account/user';
+import { personNameSchema, type User } from '@domain/account/user';
+import { donorSchema } from '@domain/money/donor';
 
+import { DonorIdentityFields } from '@/components/common/DonorIdentityFields';
 import { LeaveGuard } from '@/components/common/LeaveGuard';
-import { PanField } from '@/components/common/PanField';
 import { SignInPrompt } from '@/components/common/SignInPrompt';
 import { Button } from '@/components/ui/Button';
-import { FormField } from '@/components/ui/FormField';
 import { ErrorNotice } from '@/components/ui/Notice';
 import { Page } from '@/components/ui/Page';
 import { Loaded } from '@/components/ui/States';
@@ -17,21 +17,24 @@ import { useProfile, useProfileChange } from '@/hooks/useProfile';
 import { flash } from '@/state/flashStore';
 import { useUserId } from '@/state/sessionStore';
 
-const blankAsNull = z.string().transform((typed) => typed.trim() || null);
-const { displayName, pan, address } = profileSchema.shape;
-const resolver = zodResolver(
-  z.object({ displayName, pan: blankAsNull.pipe(pan), address: blankAsNull.pipe(address) }),
-);
+// All three may be cleared, but a PAN with no name would go to whoever gives next.
+const donor = donorSchema
+  .extend({ name: personNameSchema })
+  .refine(({ name, pan, address }) => name || !(pan ?? address), {
+    path: ['name'],
+    error: 'giving:error.nameMissing',
+  });
+const resolver = zodResolver(z.object({ donor }));
 
 function DonorDetailsForm({ user }: { user: User }) {
   const { t } = useTranslation(['profile', 'common']);
   const change = useProfileChange();
-  const { control, handleSubmit, formState } = useForm({
+  const form = useForm({
     resolver,
-    values: { displayName: user.displayName, pan: user.pan ?? '', address: user.address ?? '' },
+    values: { donor: { name: user.displayName, pan: user.pan ?? '', address: user.address ?? '' } },
   });
-  const save = handleSubmit((details) =>
-    change.mutate(details, { onSuccess: () => flash(t('common:saved')) }),
+  const save = form.handleSubmit(({ donor: { name: displayName, pan, address } }) =>
+    change.mutate({ displayName, pan, address }, { onSuccess: () => flash(t('common:saved')) }),
   );
 
   return (
@@ -43,24 +46,10 @@ function DonorDetailsForm({ user }: { user: User }) {
       }
     >
       <ErrorNotice error={change.error} />
-      <FormField
-        control={control}
-        name="displayName"
-        label={t('details.name')}
-        autoComplete="name"
-        autoCapitalize="words"
-        testID="name"
-      />
-      <PanField control={control} name="pan" hint={t('details.panHint')} />
-      <FormField
-        control={control}
-        name="address"
-        label={t('details.address')}
-        autoComplete="street-address"
-        multiline
-        testID="address"
-      />
-      <LeaveGuard hasUnsavedWork={formState.isDirty} />
+      <FormProvider {...form}>
+        <DonorIdentityFields nameLabel={t('details.name')} panHint={t('details.panHint')} asksPan />
+      </FormProvider>
+      <LeaveGuard hasUnsavedWork={form.formState.isDirty} />
     </Page>
   );
 }

@@ -1,5 +1,5 @@
 import { givingSummaries, type GivingSummary } from '@domain/payments/givingSummary';
-import { outcomeOf, type Payment } from '@domain/payments/payment';
+import type { Payment } from '@domain/payments/payment';
 import {
   history,
   historyAtTrust,
@@ -39,18 +39,3 @@ export const readGivingSummary = async (userId: string): Promise<GivingSummary> 
 /** A payment that is confirmed late takes that day's date, and so comes into these. */
 export const watchLatest = (userId: string, onRows: (rows: Payment[]) => void) =>
   watchRows(history, [userId], PAGE_SIZE, onRows);
-
-const contentOf = ({ kind, lines }: Payment) =>
-  [kind, ...lines.map(({ categoryId, amountPaise }) => `${categoryId} ${amountPaise}`)].join();
-
-/** The payment by which a gift was made after all, when this try at it had come to nothing. */
-export async function readLaterTry(userId: string, failed: Payment): Promise<Payment | null> {
-  const { rows } = await readHistory(userId, { year: null, placeId: failed.placeId }, null);
-  const later = rows.filter(
-    (row) =>
-      row.createdAt > failed.createdAt &&
-      contentOf(row) === contentOf(failed) &&
-      ['paid', 'processing'].includes(outcomeOf(row)),
-  );
-  return later.at(-1) ?? null;
-}

@@ -91,6 +91,47 @@ it('verifies the last order before it tries again', async () => {
   expect(gateway.orders()).toHaveLength(2);
 });
 
+it('asks before a pledge whose payment is with the bank is paid again, in any amount', async () => {
+  const [dhara, bhojan] = [await world.pledge(1000), await world.pledge(500, world.categories[1])];
+  const pending = await world.startForPledges([bhojan, 500]);
+  gateway.attempt(pending.orderId, 'pending');
+  const payOn = (...shares) =>
+    ask('startPledgePayment', { ...world.pledgeForm(...shares), evenIfPending: false });
+
+  expect(await payOn([dhara, 1000], [bhojan, 500])).toMatchObject({
+    next: 'confirm',
+    payment: { id: pending.id, status: 'pending' },
+  });
+  expect((await payOn([dhara, 1000])).next).toBe('checkout');
+});
+
+it('ends an order whose details were changed, and lets no second phone try it again', async () => {
+  const abandoned = await start();
+  const changed = await start({ retryOf: abandoned.id, amountPaise: 110_000 });
+  await pay(changed);
+  expect(await world.stored(abandoned)).toMatchObject({
+    status: 'expired',
+    replacedBy: changed.id,
+  });
+  expect(await ask('startDonation', form({ retryOf: abandoned.id }))).toMatchObject({
+    next: 'result',
+    payment: { id: changed.id },
+  });
+  expect(await pay(abandoned)).toMatchObject([{ amountPaise: 50_100 }]);
+});
+
+it('takes the same gift, typed anew, for the next try only if its donor is the same', async () => {
+  const failed = await start();
+  await deliver(gateway.attempt(failed.orderId, 'failed'));
+  await world.donate({ evenIfPending: false, donor: { ...meena, name: 'Ravi Shah', pan: null } });
+  expect((await world.stored(failed)).replacedBy).toBeNull();
+
+  const anew = await start({ evenIfPending: false, donor: { ...meena, name: 'meena shah' } });
+  expect(await world.stored(failed)).toMatchObject({ status: 'failed', replacedBy: anew.id });
+  const insisted = await start({ evenIfPending: true });
+  expect(await world.stored(anew)).toMatchObject({ status: 'expired', replacedBy: insisted.id });
+});
+
 it('says when the gateway is down, and takes the same request once it is back', async () => {
   const tapped = form();
   jest.spyOn(gateway, 'createOrder').mockRejectedValueOnce(new Error('down'));

@@ -82,9 +82,10 @@ it('makes one pledge of a double tap and a retry, and refuses the same key with 
   ]) {
     const answers = await Promise.all([1, 2, 3].map(() => act(action, form, who)));
     expect(answers).toEqual(Array(3).fill(await act(action, form, who)));
-    await expect(act(action, { ...form, amountPaise: 500 }, who)).rejects.toThrow(
-      'savedBeforeEdit',
-    );
+    await expect(act(action, { ...form, amountPaise: 500 }, who)).rejects.toMatchObject({
+      reason: 'pledges:error.savedBeforeEdit',
+      values: { name: 'Kanta Devi', amount: '₹1,000' },
+    });
   }
   expect(await listed()).toHaveLength(2);
 });

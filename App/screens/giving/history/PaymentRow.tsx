@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { outcomeOf, type Payment } from '@domain/payments/payment';
+import { outcomeOf, purposeOf, type Payment } from '@domain/payments/payment';
 import { issuedReceiptIdsOf } from '@domain/receipts/receipt';
 
 import { AppText } from '@/components/ui/AppText';
@@ -67,11 +67,14 @@ export function PaymentRow(props: PaymentRowProps) {
     <Card gap="none" style={styles.card} testID="payment-row">
       <Tappable onPress={open} style={styles.details} testID={`open-${outcome}`}>
         <GiftHeading
-          purpose={payment.lines.map(({ categoryName }) => categoryName).join(', ')}
+          purpose={purposeOf(payment)}
           amountPaise={payment.amountPaise}
           isStruck={['failed', 'expired', 'refunded'].includes(outcome)}
         />
         <AppText size={14}>{payment.placeName}</AppText>
+        <AppText variant="caption" color="inkSoft">
+          {payment.donorName}
+        </AppText>
         <Inline wrap gap="none" justify="space-between" style={styles.lastLine}>
           <AppText variant="caption" color="inkSoft">
             {useDates().date(payment.datedAt)}

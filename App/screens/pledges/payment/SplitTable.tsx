@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -22,46 +22,55 @@ import { gaps } from '@/theme/metrics';
 import { Tick } from '../parts/Tick';
 import type { PaymentForm } from './usePaymentForm';
 
-interface ShareRowProps extends Pick<PaymentForm, 'toggle' | 'editShare'> {
+type Handlers = Pick<PaymentForm, 'toggle' | 'editShare'>;
+
+interface PledgeTickProps extends Pick<Handlers, 'toggle'> {
+  pledge: Pledge;
+  isTicked: boolean;
+  fills: boolean;
+}
+
+const PledgeTick = memo(function PledgeTick({ pledge, isTicked, fills, toggle }: PledgeTickProps) {
+  const { t } = useTranslation('pledges');
+  return (
+    <Tappable
+      role="checkbox"
+      aria-checked={isTicked}
+      onPress={() => toggle(pledge.id)}
+      style={[styles.tick, fills && styles.fill]}
+      testID={`tick-${pledge.id}`}
+    >
+      <Tick isOn={isTicked} />
+      <Stack gap="none" fill>
+        <AppText variant="strong">{pledge.categoryName}</AppText>
+        <AppText variant="caption" color="inkSoft">
+          {useDates().shortDate(pledge.createdAt)}
+        </AppText>
+        <AppText variant="label" color="brand">
+          {t('payment.due', { amount: formatRupees(outstandingOf(pledge)) })}
+        </AppText>
+      </Stack>
+    </Tappable>
+  );
+});
+
+interface ShareRowProps extends Handlers {
   pledge: Pledge;
   isTicked: boolean;
   text: string;
   fault: MessageKey | null;
 }
 
-/** Remembered, so that a keystroke draws only the rows whose share it changed. */
-const ShareRow = memo(function ShareRow({
-  pledge,
-  isTicked,
-  text,
-  fault,
-  toggle,
-  editShare,
-}: ShareRowProps) {
+/** Remembered, so that a keystroke draws only the shares that it changed. */
+const ShareRow = memo(function ShareRow(props: ShareRowProps) {
+  const { pledge, isTicked, text, fault, toggle, editShare } = props;
   const { t } = useTranslation('pledges');
   const errorText = useErrorText();
-  const { shortDate } = useDates();
   const isSideBySide = useTextScale() < 1.15;
+
   return (
     <View style={[styles.row, isSideBySide && styles.sideBySide]}>
-      <Tappable
-        role="checkbox"
-        aria-checked={isTicked}
-        onPress={() => toggle(pledge.id)}
-        style={[styles.tick, isSideBySide && styles.fill]}
-        testID={`tick-${pledge.id}`}
-      >
-        <Tick isOn={isTicked} />
-        <Stack gap="none" fill>
-          <AppText variant="strong">{pledge.categoryName}</AppText>
-          <AppText variant="caption" color="inkSoft">
-            {shortDate(pledge.createdAt)}
-          </AppText>
-          <AppText variant="label" color="brand">
-            {t('payment.due', { amount: formatRupees(outstandingOf(pledge)) })}
-          </AppText>
-        </Stack>
-      </Tappable>
+      <PledgeTick pledge={pledge} isTicked={isTicked} fills={isSideBySide} toggle={toggle} />
       {isTicked && (
         <View style={isSideBySide && styles.share}>
           <Field
@@ -84,6 +93,9 @@ const ShareRow = memo(function ShareRow({
 export function SplitTable({ pledges, payment }: { pledges: Pledge[]; payment: PaymentForm }) {
   const { t } = useTranslation('pledges');
   const { draft, hasOwnShares } = payment;
+  // One digit of the amount can change every share, and must not wait for them to be drawn.
+  const following = useDeferredValue(draft.shareTexts);
+  const shareTexts = hasOwnShares ? draft.shareTexts : following;
   const sums = { sum: formatRupees(draft.sharedPaise), amount: formatRupees(draft.amountPaise) };
   return (
     <Section title={t('payment.split')}>
@@ -93,7 +105,7 @@ export function SplitTable({ pledges, payment }: { pledges: Pledge[]; payment: P
             key={pledge.id}
             pledge={pledge}
             isTicked={payment.tickedIds.includes(pledge.id)}
-            text={draft.shareTexts[pledge.id] ?? ''}
+            text={shareTexts[pledge.id] ?? ''}
             fault={draft.shareFaults.get(pledge.id) ?? null}
             toggle={payment.toggle}
             editShare={payment.editShare}

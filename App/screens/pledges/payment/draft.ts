@@ -1,5 +1,10 @@
 import { isMessageKey, type MessageKey } from '@domain/core/refusal';
-import { MAX_PAYMENT_PAISE, RUPEE, typedPaiseSchema, payableSchema } from '@domain/money/amount';
+import {
+  editableRupees,
+  MAX_PAYMENT_PAISE,
+  payableSchema,
+  typedPaiseSchema,
+} from '@domain/money/amount';
 import { sumPaise } from '@domain/money/tally';
 import { PLEDGES_PER_PAYMENT_MAX } from '@domain/payments/calls';
 import {
@@ -12,9 +17,6 @@ import {
 
 /** The text of each share's field, by pledge id. */
 export type ShareTexts = Readonly<Record<string, string>>;
-
-/** Without commas, which would stand in the wrong places as soon as a digit is changed. */
-export const editableRupees = (paise: number): string => (paise > 0 ? String(paise / RUPEE) : '');
 
 export const textsOf = (shares: readonly Share[]): ShareTexts =>
   Object.fromEntries(shares.map((share) => [share.pledgeId, editableRupees(share.amountPaise)]));
@@ -61,5 +63,3 @@ export function readDraft(
     fault: amountFault ?? typed?.find(({ fault }) => fault)?.fault ?? split.fault,
   };
 }
-
-export type Draft = ReturnType<typeof readDraft>;

@@ -3,12 +3,13 @@ import { useCallback } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 
+import { editableRupees } from '@domain/money/amount';
 import type { Pledge } from '@domain/pledges/pledge';
 
 import { donorFormSchema, donorFormValues } from '@/components/common/donorForm';
 import type { EarlierGift } from '@/services/giving/payments';
 
-import { editableRupees, readDraft, textsOf, wholeAmountOf } from './draft';
+import { readDraft, textsOf, wholeAmountOf } from './draft';
 
 // The amount and the shares are checked together, by `readDraft`, at each keystroke.
 const resolver = zodResolver(

@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useRef, useState } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import type { TextInput } from 'react-native';
+import type { ScrollView, TextInput } from 'react-native';
 
 import { formatRupees } from '@domain/money/amount';
 import { sumPaise } from '@domain/money/tally';
@@ -11,6 +11,7 @@ import { contactSchema } from '@domain/pledges/fields';
 
 import { AdminsOnly } from '@/components/common/AdminsOnly';
 import { AmountField } from '@/components/common/AmountField';
+import { CategoryField } from '@/components/common/CategoryField';
 import { FooterNote } from '@/components/common/FooterNote';
 import { LeaveGuard } from '@/components/common/LeaveGuard';
 import { AppText } from '@/components/ui/AppText';
@@ -22,7 +23,6 @@ import { useErrorText } from '@/hooks/useErrorText';
 import type { ScreenProps } from '@/navigation/routes';
 import { isUnreachable } from '@/services/failures';
 
-import { CategoryField } from '../parts/CategoryField';
 import { blankPledge, pledgeFormSchema } from '../parts/pledgeForm';
 import { PledgeFormGate, type OpenTrust } from '../parts/PledgeFormGate';
 import { PledgeEntry } from './BookEntries';
@@ -42,9 +42,10 @@ function RecordPledgeForm({ place, categories, isOwner }: OpenTrust & { isOwner:
   const blank = { ...blankPledge(categories), contact: '' };
   const form = useForm({ resolver, defaultValues: blank });
   const { control } = form;
+  const scroller = useRef<ScrollView>(null);
   const contactRef = useRef<TextInput>(null);
   const amountRef = useRef<TextInput>(null);
-  const { dirtyFields, errors } = form.formState;
+  const { dirtyFields } = form.formState;
 
   function onSuccess({ pledge }: { pledge: TrustPledge }) {
     setRecorded((earlier) => [pledge, ...earlier.filter(({ id }) => id !== pledge.id)]);
@@ -59,10 +60,11 @@ function RecordPledgeForm({ place, categories, isOwner }: OpenTrust & { isOwner:
   }, [recorded.length]);
 
   const [last] = recorded;
-  const failure = errors.categoryId?.message ?? record.error;
+  const failure = record.error;
   return (
     <Page
       title={t('record.title')}
+      scrollRef={scroller}
       footer={
         <>
           {failure && (
@@ -89,7 +91,9 @@ function RecordPledgeForm({ place, categories, isOwner }: OpenTrust & { isOwner:
       <CategoryField
         control={control}
         name="categoryId"
+        label={t('category')}
         categories={categories}
+        scrollRef={scroller}
         scroll
         onChosen={() => form.getValues('contact') || contactRef.current?.focus()}
       />
@@ -100,6 +104,8 @@ function RecordPledgeForm({ place, categories, isOwner }: OpenTrust & { isOwner:
         control={control}
         name="amountPaise"
         inputRef={amountRef}
+        // The next devotee's number, typed before the answer comes, must not lengthen this amount.
+        tidy={(typed) => (record.isPending ? form.getValues('amountPaise') : typed)}
         {...movesOn}
         enterKeyHint="done"
         onSubmitEditing={() => void save()}

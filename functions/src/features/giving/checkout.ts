@@ -1,54 +1,25 @@
-import { isDeepStrictEqual } from 'node:util';
-
-import { Refusal } from '@domain/core/refusal';
+import { isSameName } from '@domain/money/donor';
 import type { Checked, StartDonation, Started, StartPledgePayment } from '@domain/payments/calls';
-import { type Payment, payments, unfinishedStatuses } from '@domain/payments/payment';
+import { type Payment, payments } from '@domain/payments/payment';
 import { paymentDonors } from '@domain/payments/paymentDonor';
-import { unfinishedPayments } from '@domain/payments/queries';
 import { issuedReceiptIdsOf, receipts } from '@domain/receipts/receipt';
 
 import { type Caller, requireUser } from '../../core/caller';
 import type { Context } from '../../core/context';
 import { getRow, getRows } from '../../core/documents';
 import { keyedHash } from '../../core/keyedHash';
-import { findRows } from '../../core/queries';
-import { type Gift, giftOf } from './gifts';
-import { createPayment, gatewayUnavailable, keyReused } from './orders';
+import { decidingTry, hasMoneyOnItsWay, ownPayment, paymentsLike } from './earlierTries';
+import { giftOf } from './gifts';
+import { createPayment, keyReused } from './orders';
 import { verifyPayment } from './settlement/results';
 
 /** Gateways keep our id in a field of 40 characters. */
 const PAYMENT_ID_LENGTH = 24;
-const UNFINISHED_COMPARED = 50;
-
-const hasMoneyOnItsWay = ({ status }: Payment): boolean =>
-  ['pending', 'held', 'paid'].includes(status);
 
 const startedAs = (payment: Payment): Started => ({
   next: payment.status === 'created' ? 'checkout' : 'result',
   payment,
 });
-
-async function ownPayment({ db }: Context, userId: string, paymentId: string): Promise<Payment> {
-  const payment = await getRow(db, payments, paymentId);
-  if (payment?.userId !== userId) throw new Refusal('not-found', 'giving:error.paymentNotFound');
-  return payment;
-}
-
-async function sameGiftUnfinished(
-  context: Context,
-  { userId, gift, except }: { userId: string; gift: Gift; except: (string | null)[] },
-): Promise<Payment | null> {
-  const values = [userId, unfinishedStatuses];
-  const unfinished = await findRows(context.db, unfinishedPayments, values, UNFINISHED_COMPARED);
-  for (const candidate of unfinished) {
-    const isSame =
-      candidate.placeId === gift.place.id && isDeepStrictEqual(candidate.lines, gift.lines);
-    if (!isSame || except.includes(candidate.id)) continue;
-    const { payment } = await verifyPayment(context, candidate);
-    if (payment.status === 'created' || hasMoneyOnItsWay(payment)) return payment;
-  }
-  return null;
-}
 
 export async function startPayment(
   context: Context,
@@ -70,22 +41,23 @@ export async function startPayment(
     return startedAs((await verifyPayment(context, repeated)).payment);
   }
 
-  if (retryOf) {
-    const last = await verifyPayment(context, await ownPayment(context, user.id, retryOf));
-    if (hasMoneyOnItsWay(last.payment)) return { next: 'result', payment: last.payment };
-    if (!last.isVerified) throw gatewayUnavailable();
-  }
+  const last = retryOf ? await decidingTry(context, user.id, retryOf) : undefined;
+  if (last && hasMoneyOnItsWay(last)) return { next: 'result', payment: last };
 
   const gift = await giftOf(context, user, input);
-  if (!evenIfPending) {
-    const except = [paymentId, retryOf];
-    const same = await sameGiftUnfinished(context, { userId: user.id, gift, except });
-    if (same) return { next: 'confirm', payment: same };
-  }
+  const except = [paymentId, retryOf];
+  const alike = await paymentsLike(context, gift, { userId: user.id, except });
+  const underWay = alike.find(hasMoneyOnItsWay) ?? alike.find(({ status }) => status === 'created');
+  if (underWay && !evenIfPending) return { next: 'confirm', payment: underWay };
 
   const { donor, remark } = input;
+  // In a family, one person's gift does not make up for another's that failed.
+  const givenUp = alike.filter(
+    (payment) => !hasMoneyOnItsWay(payment) && isSameName(payment.donorName ?? '', donor.name),
+  );
+  const replaces = [last, ...givenUp].flatMap((payment) => payment?.id ?? []);
   return startedAs(
-    await createPayment(context, { paymentId, requestDigest, user, gift, donor, remark }),
+    await createPayment(context, { paymentId, requestDigest, user, gift, donor, remark, replaces }),
   );
 }
 

@@ -27,6 +27,8 @@ export interface OrderRequest {
   gift: Gift;
   donor: Donor;
   remark: string | null;
+  /** The ids of earlier tries at this gift. */
+  replaces: string[];
 }
 
 export const keyReused = () => new Refusal('already-exists', 'giving:error.keyReused');
@@ -69,6 +71,18 @@ async function orderAtGateway(
   }
 }
 
+/** An abandoned order ends here. If its page is paid all the same, that is a late confirmation. */
+async function replaceEarlierTries(batch: GuardedBatch, { paymentId, replaces }: OrderRequest) {
+  await batch.load(replaces.map((id) => [payments, id]));
+  for (const id of replaces) {
+    const { status } = batch.existing(payments, id);
+    batch.update(payments, id, {
+      replacedBy: paymentId,
+      status: status === 'created' ? 'expired' : status,
+    });
+  }
+}
+
 /** The checkout address leaves the server only once its payment is stored, so no money goes unknown. */
 export async function createPayment(context: Context, request: OrderRequest): Promise<Payment> {
   const { paymentId: id, user, gift, remark } = request;
@@ -82,6 +96,7 @@ export async function createPayment(context: Context, request: OrderRequest): Pr
     await loadForOrder(batch, request);
     const { name, pan } = batch.existing(paymentDonors, id);
     if (!batch.row(payments, id)) {
+      await replaceEarlierTries(batch, request);
       batch.put(payments, {
         id,
         userId: user.id,
@@ -107,6 +122,7 @@ export async function createPayment(context: Context, request: OrderRequest): Pr
         paidAt: null,
         datedAt: createdAt,
         financialYear: financialYearOf(createdAt),
+        replacedBy: null,
         nextCheckAt: createdAt + MINUTE,
       });
     }

@@ -1,5 +1,6 @@
 import { Refusal } from '@domain/core/refusal';
 import { DAY } from '@domain/core/time';
+import { formatRupees } from '@domain/money/amount';
 import { donationCategories } from '@domain/places/donationCategory';
 import { places, takesDonations, type Place } from '@domain/places/place';
 import type { PledgeInput } from '@domain/pledges/calls';
@@ -41,7 +42,10 @@ async function createOnce(
   const requestDigest = keyedHash(context, 'pledgeRequest', JSON.stringify(input));
   function repeated(pledge: Pledge) {
     if (pledge.requestDigest === requestDigest) return { pledge };
-    throw new Refusal('already-exists', 'pledges:error.savedBeforeEdit');
+    throw new Refusal('already-exists', 'pledges:error.savedBeforeEdit', {
+      name: pledge.devoteeName ?? '',
+      amount: formatRupees(pledge.amountPaise),
+    });
   }
 
   const [earlier, place, category] = await Promise.all([

@@ -1,19 +1,11 @@
 import { formatRupees, RUPEE } from '@domain/money/amount';
 import { indiaDateOf } from '@domain/money/financialYear';
-import type { PaymentMode } from '@domain/payments/payment';
+import { modeNames } from '@domain/payments/payment';
 import type { TrustPledge } from '@domain/pledges/books';
 import { originalPaiseOf, outstandingOf, type PledgeStatus } from '@domain/pledges/pledge';
 
 import type { Columns } from './csv';
 import type { ExportedReceipt } from './pages';
-
-const modes: Record<PaymentMode, string> = {
-  upi: 'UPI',
-  card: 'Card',
-  netbanking: 'Net banking',
-  wallet: 'Wallet',
-  other: 'Other electronic',
-};
 
 const statuses: Record<PledgeStatus, string> = {
   open: 'Open',
@@ -39,7 +31,7 @@ export const paymentColumns: Columns<ExportedReceipt> = {
   Category: (row) => row.categoryName,
   'Amount (INR)': (row) => keptRupees(row, row.amountPaise),
   'Towards pledges (INR)': (row) => keptRupees(row, row.pledge?.paidPaise ?? 0),
-  Mode: (row) => modes[row.mode],
+  Mode: (row) => modeNames[row.mode],
   'Bank reference': (row) => row.bankReference,
   '80G': (row) => yesOrNo(row.is80G),
   Status: (row) => (row.status === 'void' ? 'Void' : 'Issued'),
