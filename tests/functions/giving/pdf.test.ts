@@ -1,3 +1,5 @@
+import { execFileSync } from 'node:child_process';
+
 import fc from 'fast-check';
 
 import { languages } from '@domain/core/languages';
@@ -53,6 +55,22 @@ it('prints every particular, a lakh as 1,00,000, and a remark such as <b> as tex
 
 it('says nothing of 80G or a PAN for a trust without it', async () => {
   expect(await printed({ is80G: false, reg80GText: null, panMasked: null })).not.toMatch(/80G|PAN/);
+});
+
+it('claims neither 80G nor a pledge’s balance on a void receipt', async () => {
+  const text = await printed({ status: 'void', voidedAt: receipt.paidAt });
+  expect(text).toContain('VOID');
+  expect(text).not.toMatch(/80G|₹300/);
+});
+
+it('draws the sathiya that no font has, each form in its own way', async () => {
+  const pictures = new Set();
+  for (const sign of ['卐', '卍', '\u0fd7']) {
+    const input = await renderReceipt({ ...receipt, remark: `Jai${sign}Jinendra` });
+    expect(textOfPdf(input)).toMatch(/Remark\s+Jai +Jinendra/);
+    pictures.add(execFileSync('pdftoppm', ['-gray', '-r', '50'], { input, encoding: 'base64' }));
+  }
+  expect(pictures.size).toBe(3);
 });
 
 it.each(['regular', 'strong', 'heading'])(

@@ -1,20 +1,12 @@
 import { formatRupees } from '@domain/money/amount';
 import { amountInWords } from '@domain/money/amountInWords';
-import type { PaymentMode } from '@domain/payments/payment';
+import { modeNames } from '@domain/payments/payment';
 import type { Receipt } from '@domain/receipts/receipt';
 
 import { columns, gap, type OptionalBlock, panel, present, rule, stack } from './blocks';
 import { colors, letterhead, onOnePage, renderPdf, type } from './stationery';
 import { type Block, text } from './typesetting';
 import { formatDay, formatMinute, inBoth, onOneLine, paperLanguages, type Phrase } from './words';
-
-const modeNames: Record<PaymentMode, string> = {
-  upi: 'UPI',
-  card: 'Card',
-  netbanking: 'Net banking',
-  wallet: 'Wallet',
-  other: 'Online',
-};
 
 const centered = { align: 'center' } as const;
 
@@ -27,7 +19,9 @@ function row(...fields: OptionalBlock[]): OptionalBlock {
 }
 
 function particulars(receipt: Receipt): OptionalBlock[] {
-  const { language, pledge } = receipt;
+  const { language } = receipt;
+  // A refund has returned the share to its pledge, so what was left then is no longer true.
+  const pledge = receipt.status === 'void' ? null : receipt.pledge;
   const field = (label: Phrase, value: string | null, style: 'strong' | 'body' = 'strong') =>
     value !== null && stack(text(onOneLine(label, language), type.small), text(value, type[style]));
   return [
@@ -108,7 +102,7 @@ export function renderReceipt(receipt: Receipt): Promise<Buffer> {
     receipt.voidedAt !== null && stack(voidNotice(receipt.voidedAt, receipt), gap(10)),
     stack(amountPanel(receipt), gap(6)),
     ...particulars(receipt),
-    receipt.is80G && stack(gap(14), taxPanel(receipt)),
+    stands && receipt.is80G && stack(gap(14), taxPanel(receipt)),
     stands && closing(receipt),
   );
   return renderPdf(`Receipt ${receipt.number}${stands ? '' : ' (void)'}`, [onOnePage(page)]);

@@ -1,6 +1,7 @@
 import type { Font } from 'fontkit';
 
 import { lettersOf, splitByFont, type Weight } from './fonts';
+import { sathiya, sathiyaSign } from './sathiya';
 
 type Pdf = PDFKit.PDFDocument;
 
@@ -24,11 +25,23 @@ const leadingOf = (text: string): number => (/[\u0900-\u0cff]/.test(text) ? 1.65
 const withFont = (pdf: Pdf, font: Font, size: number): Pdf =>
   pdf.font(font as unknown as Buffer, size);
 
-const measure = (pdf: Pdf, line: string, { weight, size }: TextStyle) =>
-  splitByFont(line, weight).map((run) => ({
-    ...run,
+const lettering = (pdf: Pdf, letters: string, { weight, size }: TextStyle) =>
+  splitByFont(letters, weight).map((run) => ({
     width: withFont(pdf, run.font, size).widthOfString(run.text),
+    draw(x: number, baseline: number) {
+      withFont(pdf, run.font, size);
+      pdf.text(run.text, x, baseline, { lineBreak: false, baseline: 'alphabetic' });
+    },
   }));
+
+const measure = (pdf: Pdf, line: string, style: TextStyle) =>
+  line
+    .split(sathiyaSign)
+    .flatMap((piece) =>
+      sathiyaSign.test(piece)
+        ? sathiya(pdf, piece, style.size, style.color)
+        : lettering(pdf, piece, style),
+    );
 
 const totalWidth = (runs: { width: number }[]): number =>
   runs.reduce((sum, run) => sum + run.width, 0);
@@ -54,8 +67,7 @@ function drawLine(pdf: Pdf, line: string, style: TextStyle, x: number, y: number
   let left = x + (style.align ? spare / (style.align === 'center' ? 2 : 1) : 0);
   pdf.fillColor(style.color);
   for (const run of runs) {
-    withFont(pdf, run.font, style.size);
-    pdf.text(run.text, left, y, { lineBreak: false, baseline: 'alphabetic' });
+    run.draw(left, y);
     left += run.width;
   }
 }
