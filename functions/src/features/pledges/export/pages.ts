@@ -1,4 +1,4 @@
-import type { Firestore } from 'firebase-admin/firestore';
+import type { Firestore, QueryDocumentSnapshot } from 'firebase-admin/firestore';
 import type { z } from 'zod';
 
 import { paymentDonors, type PaymentDonor } from '@domain/payments/paymentDonor';
@@ -27,20 +27,24 @@ const exportedReceiptSchema = receiptSchema.pick({
 });
 export type ExportedReceipt = z.infer<typeof exportedReceiptSchema> & { donor?: PaymentDonor };
 
-/** Reads only the schema's fields: the keys for a search by name are most of a document. */
+/**
+ * One streamed query, so that the file is of one instant. It reads only the schema's fields: the
+ * keys for a search by name are most of a document.
+ */
 async function* pagesOf<Schema extends z.ZodObject>(
   db: Firestore,
   search: Search<Identified>,
   schema: Schema,
 ) {
-  const query = buildQuery(db, ...search)
-    .select(...Object.keys(schema.shape))
-    .limit(PAGE_SIZE);
-  let { docs } = await query.get();
-  while (docs.length > 0) {
-    yield docs.map((each) => schema.parse({ ...each.data(), id: each.id }));
-    docs = docs.length < PAGE_SIZE ? [] : (await query.startAfter(docs.at(-1)).get()).docs;
+  const query = buildQuery(db, ...search).select(...Object.keys(schema.shape));
+  let page: z.infer<Schema>[] = [];
+  for await (const each of query.stream() as AsyncIterable<QueryDocumentSnapshot>) {
+    page.push(schema.parse({ ...each.data(), id: each.id }));
+    if (page.length < PAGE_SIZE) continue;
+    yield page;
+    page = [];
   }
+  if (page.length > 0) yield page;
 }
 
 export const pledgePages = (db: Firestore, filter: PledgeFilter) =>
