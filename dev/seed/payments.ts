@@ -16,7 +16,7 @@ export interface PastPayment {
   userId: string;
   at: number;
   form: Form<typeof startDonation.input> | Form<typeof startPledgePayment.input>;
-  outcome?: 'paid' | 'failed' | 'pending';
+  outcome?: 'paid' | 'failed' | 'pending' | 'untried';
 }
 
 /** Makes past payments by the code that real ones take. Receipts are numbered in the order given. */
@@ -29,9 +29,11 @@ export async function seedPayments(context: DevContext, past: PastPayment[]): Pr
         input.parse({ ...form, idempotencyKey: newId(), evenIfPending: true }),
         { uid: userId, address: 'seed' },
       );
-      return { payment, webhook: context.gateway.attempt(payment.orderId, outcome, { at }) };
+      const webhook =
+        outcome !== 'untried' && context.gateway.attempt(payment.orderId, outcome, { at });
+      return { payment, webhook };
     }),
   );
-  for (const { webhook } of orders) await receiveWebhook(context, webhook);
+  for (const { webhook } of orders) if (webhook) await receiveWebhook(context, webhook);
   return orders.map(({ payment }) => payment);
 }

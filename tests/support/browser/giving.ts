@@ -7,14 +7,21 @@ import { breachesIn } from '../ledger';
 import { textOfPdf } from '../pdf';
 import { test as base, expect } from './fixtures';
 
-export const test = base.extend<{ donor: TestDonor }>({
-  async donor({ server }, provide) {
+export const test = base.extend<{ donor: TestDonor }, { auditedIds: string[] }>({
+  // One audit for all of a worker's tests. Other workers are half-way through payments of their own.
+  auditedIds: [
+    async ({ server }, provide) => {
+      const ids: string[] = [];
+      await provide(ids);
+      const breaches = await breachesIn(server);
+      expect(breaches.filter((breach) => ids.some((id) => breach.includes(id)))).toEqual([]);
+    },
+    { scope: 'worker' },
+  ],
+  async donor({ server, auditedIds }, provide) {
     const donor = await makeDonor(server);
     await provide(donor);
-    // Other tests are half-way through payments of their own.
-    const ids = [donor.user, donor.place, ...(await donor.payments())].map(({ id }) => id);
-    const breaches = await breachesIn(server);
-    expect(breaches.filter((breach) => ids.some((id) => breach.includes(id)))).toEqual([]);
+    auditedIds.push(...[donor.user, donor.place, ...(await donor.payments())].map(({ id }) => id));
   },
 });
 
