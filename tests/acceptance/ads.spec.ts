@@ -1,4 +1,4 @@
-import { DAY } from '@domain/core/time';
+import { DAY, MINUTE } from '@domain/core/time';
 
 import { expect, test } from '../support/browser/fixtures';
 import { devOperator } from '../support/operator';
@@ -39,8 +39,8 @@ test('an ad is posted, rejected, corrected, approved, and expires', async ({ pag
   await expect(ad).toContainText('<b>Namuna Sweets</b>');
   await expect(ad.locator('img[src*="publicFile"]')).toBeVisible();
 
-  // No sweep has run: the stored status is still "approved".
-  await page.clock.setSystemTime(Date.now() + 30 * DAY);
+  // No sweep has run: the stored status is still "approved". Screens go by whole minutes.
+  await page.clock.setSystemTime(Date.now() + 30 * DAY + MINUTE);
   await page.reload();
   await expect(page.getByText('No ads in this city yet')).toBeVisible();
   await page.goto('my-ads');
