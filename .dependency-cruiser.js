@@ -62,7 +62,7 @@ module.exports = {
     ),
     forbid(
       'server-holds-no-app-code',
-      "Web pages and PDFs share only the app's colours, lamp and words.",
+      "Web pages and PDFs share only the app's words.",
       { path: '^(functions|operator)/' },
       {
         path: [APP, FIREBASE],

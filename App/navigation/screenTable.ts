@@ -11,4 +11,4 @@ export interface ScreenEntry extends Pick<PathConfig<object>, 'parse' | 'stringi
   options?: NativeStackNavigationOptions;
 }
 
-export type ScreenTable<Routes> = Partial<Record<keyof Routes, ScreenEntry>>;
+export type ScreenTable<Routes> = Record<keyof Routes, ScreenEntry>;

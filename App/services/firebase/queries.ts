@@ -16,8 +16,6 @@ import { cursorSchema, type Cursor, type RowPage } from './pages';
 import { reach } from './reach';
 import { rowsOf } from './rows';
 
-export { watchRows } from './listeners';
-
 export async function readPage<Row extends { id: string }>(
   shape: QueryShape<Row>,
   values: readonly QueryValue[],
