@@ -28,6 +28,8 @@ export interface KeptDay extends NamedTithi {
   /** The tithi at the calendar place's sunrise, which the tradition's rule may have set aside. */
   atSunrise: NamedTithi;
   published: PublishedDay | null;
+  /** A published row, for this day or one beside it, gave the day its tithi. */
+  isCorrected: boolean;
 }
 
 export function keptDay(keeper: TithiKeeper, day: CivilDay): KeptDay {
@@ -70,5 +72,6 @@ export function keptDay(keeper: TithiKeeper, day: CivilDay): KeptDay {
     keptInsteadOn: kept.includes(tithi) ? null : keeper.dayOf(tithi),
     atSunrise: nameTithi(atSunrise),
     published: published?.row ?? null,
+    isCorrected: published !== undefined || keeper.dayOf(tithi) !== keeper.computedDayOf(tithi),
   };
 }

@@ -67,7 +67,11 @@ test('a row for one Ashtami moves its day in the grid too, and leaves the next a
 test('a row that makes a Tapagachchha Chaudas a second Teras moves the fast to the next day', () => {
   const almanac = withRows('tapagachchha', { days: [dayRow('2027-01-21', 13)] });
   expect(datesOf(almanac, 'chaudas', fortnight)).toEqual(['2027-01-22']);
-  expect(almanac.day(fromIsoDate('2027-01-21')).isParva).toBe(false);
+  expect(daysIn(range('2027-01-21', '2027-01-23')).map(almanac.day)).toMatchObject([
+    { isParva: false, isCorrected: true },
+    { isParva: true, isCorrected: true },
+    { isCorrected: false },
+  ]);
 });
 
 test.each(traditionIds)('no single row puts the %s tithis out of order', (tradition) => {
@@ -90,6 +94,7 @@ test('a calendar file made after an announcement moves the events of the one bef
       .match(/^UID:.*/gm)
       .sort();
   const announced = withRows('terapanth', {
+    days: [dayRow('2027-08-10', 8)],
     observances: [observance('samvatsari-panchami', '2027-09-06')],
   });
   expect(datesOf(announced, 'paryushan-panchami', season)).toEqual(['2027-08-30']);

@@ -21,6 +21,8 @@ import type { Tradition } from './traditions';
 export interface TithiKeeper {
   tradition: Tradition;
   dayOf: (tithi: TithiCount) => CivilDay;
+  /** Its day if no row were published. */
+  computedDayOf: (tithi: TithiCount) => CivilDay;
   /** The tithi at the calendar place's sunrise. */
   sunriseTithi: (day: CivilDay) => TithiCount;
   /** True of a tithi that the tradition keeps on the eve of the next, wherever that falls. */
@@ -109,5 +111,5 @@ export function createTithiKeeper(
   });
 
   const dayOf = rows.length > 0 ? correctedDayOf : computedDayOf;
-  return { tradition, dayOf, sunriseTithi, isTiedToNext, publishedOn };
+  return { tradition, dayOf, computedDayOf, sunriseTithi, isTiedToNext, publishedOn };
 }

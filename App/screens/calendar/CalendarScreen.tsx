@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useState } from 'react';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { ErrorNotice } from '@/components/ui/Notice';
@@ -38,9 +38,6 @@ export function CalendarScreen({ navigation }: ScreenProps<'Calendar'>) {
   const lunarMonths = new Set(daysIn(month).map((day) => words.month(almanac.day(day))));
 
   const turn = useCallback((by: number) => setShown((at) => (exists(at + by) ? at + by : at)), []);
-
-  // From iOS 26 a swipe anywhere goes back, which would take the swipe to the month before.
-  useEffect(() => navigation.setOptions({ fullScreenGestureEnabled: false }), [navigation]);
 
   return (
     <Page

@@ -85,7 +85,7 @@ export function useDayFacts(kept: KeptDay, tradition: TraditionId) {
       kept: fullTithiName(kept, language),
       city,
     };
-    if (kept.published) return t('why.published', values);
+    if (kept.isCorrected) return t('why.published', values);
     if (isKept(kept.atSunrise)) return t('why.place', values);
     return t(traditions[tradition].holdMinutes > 0 ? 'why.sixGhatis' : 'why.parva', values);
   }

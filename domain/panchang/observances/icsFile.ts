@@ -1,5 +1,6 @@
 import { type DateArray, createEvents } from 'ics';
-import { type CivilDay, dateParts, toIsoDate } from '../civilDay';
+import { MINUTE } from '../../core/clock';
+import { type CivilDay, dateParts } from '../civilDay';
 import type { Observance } from './schedule';
 
 function wholeDay(day: CivilDay): DateArray {
@@ -16,9 +17,9 @@ export function toIcsFile(
   const { error, value } = createEvents(
     observances.map((observance) => ({
       ...describe(observance),
-      // A steady id lets a second import move an event instead of doubling it.
-      uid: `${observance.id}-${toIsoDate(observance.movedFrom ?? observance.from)}@parvadeep`,
-      sequence: Number(observance.standing === 'published'),
+      // A steady id and a rising sequence let a later file move an event instead of doubling it.
+      uid: `${observance.id}-${observance.turn}@parvadeep`,
+      sequence: Math.floor(Date.now() / MINUTE),
       start: wholeDay(observance.from),
       end: wholeDay(observance.to + 1),
       transp: 'TRANSPARENT',

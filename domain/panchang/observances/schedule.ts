@@ -1,5 +1,5 @@
 import type { Translated } from '../../core/languages';
-import { type CivilDay, type DayRange, fromIsoDate } from '../civilDay';
+import { type CivilDay, type DayRange, dateParts, fromIsoDate } from '../civilDay';
 import { amantaMonthOf, lunarMonth, monthNumbers, ordinaryLunation } from '../lunarMonth';
 import { tithiName } from '../names';
 import {
@@ -25,8 +25,8 @@ export interface Observance extends DayRange {
   great?: boolean;
   /** `expected` awaits the sangh's announcement; `published` is the operator's word. */
   standing: 'computed' | 'expected' | 'published';
-  /** The computed first day of one that the operator has moved or confirmed. */
-  movedFrom?: CivilDay;
+  /** Tells this occurrence from the others with its id, whichever day the operator moves it to. */
+  turn: number;
 }
 
 export const fortnightlyRules = Object.entries({ ashtami: ASHTAMI, chaudas: CHAUDAS }).map(
@@ -60,7 +60,6 @@ const movedTo = (day: CivilDay, computed: Observance): Observance => ({
   from: day,
   to: day + lengthOf(computed) - 1,
   standing: 'published',
-  movedFrom: computed.movedFrom ?? computed.from,
 });
 
 /** An ordinary month, and how many lunations after it. */
@@ -119,8 +118,9 @@ export function createSchedule(
   function occurrence(rule: YearlyRule, year: number): Observance {
     const { id, kind, title, great, timing } = rule;
     const standing = rule.announced ? 'expected' : 'computed';
-    const last = dayOf(lastTithiOf(timing, year));
-    const base: Observance = { id, kind, title, great, from: last, to: last, standing };
+    const turn = lastTithiOf(timing, year);
+    const last = dayOf(turn);
+    const base: Observance = { id, kind, title, great, from: last, to: last, standing, turn };
     if ('on' in timing) {
       const parv = published.find(
         ({ observanceId, day }) => kalyanakOfParv[observanceId] === id && standsFor(day, last),
@@ -157,8 +157,8 @@ export function createSchedule(
     const found: Observance[] = [];
     for (let fortnight = Math.floor(first / 15); fortnight * 15 <= last; fortnight++) {
       for (const { tithi, ...rule } of fortnightlyRules) {
-        const day = dayOf(fortnight * 15 + tithi - 1);
-        found.push({ ...rule, from: day, to: day, standing: 'computed' });
+        const turn = fortnight * 15 + tithi - 1;
+        found.push({ ...rule, from: dayOf(turn), to: dayOf(turn), standing: 'computed', turn });
       }
     }
     return found;
@@ -178,7 +178,8 @@ export function createSchedule(
     const moved = computed && movedTo(day, computed);
     const to = row.days === null ? (moved?.to ?? day) : day + row.days - 1;
     const { observanceId: id, kind, title } = row;
-    return { ...moved, id, kind, title, from: day, to, standing: 'published' };
+    const turn = moved?.turn ?? dateParts(day).year;
+    return { ...moved, id, kind, title, from: day, to, standing: 'published', turn };
   }
 
   return ({ from, to }) => {

@@ -64,7 +64,7 @@ test('an .ics file has whole days that end the day after, and a title stays text
     expect.arrayContaining([
       'DTSTART;VALUE=DATE:20260908',
       'DTEND;VALUE=DATE:20260916',
-      'UID:paryushan-2026-09-08@parvadeep',
+      'UID:paryushan-9903@parvadeep',
       'SUMMARY:Paryushan\\, 8 days\\;\\nBEGIN:VALARM',
     ]),
   );

@@ -40,7 +40,9 @@ function otherTithisIn(almanac: Almanac, range: DayRange): Observance[] {
       if (!named || fortnightlyRules.some(({ tithi }) => tithi === named.tithi)) return [];
       const title = composed((language) => tithiName(named, language));
       const id = title.en.toLowerCase();
-      return [{ id, title, kind: 'parva_tithi', from: day, to: day, standing: 'computed' }];
+      return [
+        { id, title, kind: 'parva_tithi', from: day, to: day, standing: 'computed', turn: day },
+      ];
     });
   });
 }
