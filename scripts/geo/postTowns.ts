@@ -12,7 +12,7 @@ function leewayKm(seat: string, town: SourceTown): number {
   const names = [town.name, ...town.commonNames];
   if (names.some((name) => spell(name).consonants === spell(seat).consonants)) return FURTHEST_KM;
   // Such as "Pali Marwar".
-  return names.some((name) => seat.startsWith(name)) ? 20 : 3;
+  return names.some((name) => seat.startsWith(name)) ? 20 : 1;
 }
 
 /** GeoNames lacks many a district's or taluk's seat, such as Mahesana. The postal file names them. */
