@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 
 import { IconButton } from '@/components/ui/IconButton';
@@ -24,6 +25,38 @@ import { useOpenDay } from './useOpenDay';
 
 const exists = (month: number) => isServed(rangeOfMonth(month).from);
 
+/** Apart from the screen, so that its own almanac and its sharing do not redraw the month. */
+function WaysOn() {
+  const { t } = useCalendarWords();
+  const navigation = useNavigation();
+  const today = useToday();
+  const current = useAlmanac(today);
+  const sharing = useIcsSharing(current);
+  return (
+    <>
+      <RowGroup>
+        <Row
+          icon="list-outline"
+          title={t('upcoming.title')}
+          onPress={() => navigation.navigate('Upcoming')}
+        />
+        <Row
+          icon="alarm-outline"
+          title={t('reminders.title')}
+          onPress={() => navigation.navigate('Reminders')}
+        />
+        <Row
+          icon="share-social-outline"
+          title={t('month.shareYear')}
+          disabled={sharing.isPending}
+          onPress={() => sharing.mutate(current.observancesIn(yearAhead(today)))}
+        />
+      </RowGroup>
+      <ErrorNotice error={sharing.error} />
+    </>
+  );
+}
+
 export function CalendarScreen({ navigation }: ScreenProps<'Calendar'>) {
   const words = useCalendarWords();
   const { t } = words;
@@ -33,8 +66,6 @@ export function CalendarScreen({ navigation }: ScreenProps<'Calendar'>) {
   const month = rangeOfMonth(shown);
   const almanac = useAlmanac(month.from, { staleTime: 0 });
   const observances = almanac.observancesIn(month);
-  const current = useAlmanac(today);
-  const sharing = useIcsSharing(current);
   const lunarMonths = new Set(daysIn(month).map((day) => words.month(almanac.day(day))));
 
   const turn = useCallback((by: number) => setShown((at) => (exists(at + by) ? at + by : at)), []);
@@ -85,25 +116,7 @@ export function CalendarScreen({ navigation }: ScreenProps<'Calendar'>) {
           <ObservanceCard key={observed.day} {...observed} almanac={almanac} today={today} />
         ))}
       </Section>
-      <RowGroup>
-        <Row
-          icon="list-outline"
-          title={t('upcoming.title')}
-          onPress={() => navigation.navigate('Upcoming')}
-        />
-        <Row
-          icon="alarm-outline"
-          title={t('reminders.title')}
-          onPress={() => navigation.navigate('Reminders')}
-        />
-        <Row
-          icon="share-social-outline"
-          title={t('month.shareYear')}
-          disabled={sharing.isPending}
-          onPress={() => sharing.mutate(current.observancesIn(yearAhead(today)))}
-        />
-      </RowGroup>
-      <ErrorNotice error={sharing.error} />
+      <WaysOn />
     </Page>
   );
 }
