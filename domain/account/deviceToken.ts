@@ -11,5 +11,4 @@ export const deviceTokenSchema = z.object({
   platform: z.string().min(1).max(20),
   registeredAt: instantSchema,
 });
-export type DeviceToken = z.infer<typeof deviceTokenSchema>;
 export const deviceTokens = defineCollection('deviceTokens', deviceTokenSchema);

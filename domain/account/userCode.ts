@@ -1,5 +1,3 @@
-import { z } from 'zod';
-
 import { toLatinDigits } from '../core/digits';
 
 // Digits can be read aloud in any language, and the leading letter tells a code from a mobile number.
@@ -38,12 +36,6 @@ export function parseUserCode(typed: string): string | null {
     .toUpperCase();
   return /^P\d{8}$/.test(code) && checkDigit(code.slice(1)) === 0 ? code : null;
 }
-
-export const userCodeSchema = z
-  .string()
-  .max(40, 'common:error.userCodeFormat')
-  .transform(parseUserCode)
-  .pipe(z.string('common:error.userCodeFormat'));
 
 /** `P00005724` as it is shown: `P-0000-5724`. */
 export const formatUserCode = (code: string): string =>

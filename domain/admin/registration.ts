@@ -20,5 +20,4 @@ export const registrationSchema = z.object({
   formHash: z.string(),
   createdAt: instantSchema,
 });
-export type Registration = z.infer<typeof registrationSchema>;
 export const registrations = defineCollection('registrations', registrationSchema);

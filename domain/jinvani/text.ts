@@ -5,13 +5,11 @@ import { scripts } from '../core/scripts';
 import { type Sect, sects } from '../core/sects';
 
 export const categories = ['scripture', 'stuti', 'bhajan'] as const;
-export type Category = (typeof categories)[number];
 
 export const textSects = ['all', ...sects] as const;
 
 /** Prakrit, Sanskrit and Apabhramsha, then the app's own languages. */
 export const textLanguages = ['pra', 'sa', 'apa', 'hi', 'gu', 'mr', 'kn', 'ta', 'en'] as const;
-export type TextLanguage = (typeof textLanguages)[number];
 
 export const meaningSchema = z.partialRecord(languageSchema, z.string());
 export type Meaning = z.infer<typeof meaningSchema>;

@@ -4,7 +4,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import { deleteApp } from 'firebase-admin/app';
-import type { DocumentData, DocumentSnapshot } from 'firebase-admin/firestore';
+import type { DocumentData } from 'firebase-admin/firestore';
 import type { z } from 'zod';
 
 import type { Actions, Calls } from '@domain/core/calls';
@@ -28,7 +28,7 @@ export function isolatedBackend() {
   const clock = testClock();
   const fakes = fakeContext(app, { ...stack, folder, clock, print: () => undefined });
   const context = { ...fakes, clock };
-  const seenByTriggers = new Map<string, DocumentSnapshot>();
+  const seenByTriggers = new Set<string>();
 
   /** Calls as the user `uid`, or signed out. A "no" rejects with its Refusal. */
   async function call<Defined extends Actions, Action extends keyof Defined>(
@@ -47,13 +47,9 @@ export function isolatedBackend() {
   /** Fires the triggers for what was written since the last time. Here none fires by itself. */
   async function runTriggers() {
     for (const [name, trigger] of Object.entries(product.triggers)) {
-      for (const after of (await context.db.collection(trigger.on.name).get()).docs) {
-        const before = seenByTriggers.get(`${name}/${after.id}`);
-        if (trigger.when === 'created' && !before) await trigger.run(context, after);
-        if (trigger.when === 'changed' && before && !before.isEqual(after)) {
-          await trigger.run(context, before, after);
-        }
-        seenByTriggers.set(`${name}/${after.id}`, after);
+      for (const created of (await context.db.collection(trigger.on.name).get()).docs) {
+        if (!seenByTriggers.has(`${name}/${created.id}`)) await trigger.run(context, created);
+        seenByTriggers.add(`${name}/${created.id}`);
       }
     }
   }

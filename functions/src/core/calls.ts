@@ -7,10 +7,6 @@ import type { Context } from './context';
 import type { Resources } from './feature';
 import { badRequest, parseInput } from './refusals';
 
-export type InputOf<Contract extends Calls, Action extends keyof Contract['actions']> = z.output<
-  Contract['actions'][Action]['input']
->;
-
 export type OutputOf<Contract extends Calls, Action extends keyof Contract['actions']> = z.input<
   Contract['actions'][Action]['output']
 >;

@@ -1,4 +1,4 @@
-import { onDocumentCreated, onDocumentUpdated } from 'firebase-functions/firestore';
+import { onDocumentCreated } from 'firebase-functions/firestore';
 import { HttpsError, onCall, onRequest } from 'firebase-functions/https';
 import { onSchedule } from 'firebase-functions/scheduler';
 
@@ -44,12 +44,7 @@ export const httpFunction = (context: Context, { handle, resources, cors = false
 export function triggerFunction(context: Context, trigger: Trigger) {
   const document = `${trigger.on.name}/{id}`;
   const options = { ...DEFAULTS, ...trigger.resources, document, retry: true };
-  return trigger.when === 'created'
-    ? onDocumentCreated(options, ({ data }) => data && trigger.run(context, data))
-    : onDocumentUpdated(
-        options,
-        ({ data }) => data && trigger.run(context, data.before, data.after),
-      );
+  return onDocumentCreated(options, ({ data }) => data && trigger.run(context, data));
 }
 
 export function scheduledFunction(context: Context, jobs: readonly Job[], cadence: Cadence) {

@@ -23,13 +23,11 @@ export interface Endpoint {
   handle(context: Context, request: Request, response: Response): Promise<void>;
 }
 
-export type Trigger = { on: Collection; resources?: Resources } & (
-  | { when: 'created'; run(context: Context, created: DocumentSnapshot): Promise<unknown> }
-  | {
-      when: 'changed';
-      run(context: Context, before: DocumentSnapshot, after: DocumentSnapshot): Promise<unknown>;
-    }
-);
+export interface Trigger {
+  on: Collection;
+  resources?: Resources;
+  run(context: Context, created: DocumentSnapshot): Promise<unknown>;
+}
 
 export type Cadence = 'minute' | 'hour';
 
@@ -54,19 +52,7 @@ export const onCreated = <Row extends Identified>(
 ): Trigger => ({
   on,
   resources,
-  when: 'created',
   run: (context, created) => run(context, rowOf(on, created)),
-});
-
-export const onChanged = <Row extends Identified>(
-  on: Collection<Row>,
-  run: (context: Context, before: Row, after: Row) => Promise<unknown>,
-  resources?: Resources,
-): Trigger => ({
-  on,
-  resources,
-  when: 'changed',
-  run: (context, before, after) => run(context, rowOf(on, before), rowOf(on, after)),
 });
 
 export const combineFeatures = (...features: Feature[]): Required<Feature> => ({
