@@ -23,7 +23,8 @@ const onPhone = (platform) => ({
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/(App|tests/phone)/**/*.phone.test.ts?(x)'],
   setupFiles: ['<rootDir>/tests/phone/hermes.js'],
-  transform: { '\\.mjs$': '@swc/jest' },
+  // Plain JavaScript needs no Babel, which is several times slower.
+  transform: { [`/node_modules/@?(firebase|react-navigation|${esmOnly})/.+\\.m?js$`]: '@swc/jest' },
   transformIgnorePatterns: [
     `/node_modules/(?!@?(react-native|expo|react-navigation|standard-navigation|firebase|nanoid|shopify|${esmOnly}))`,
     '/node_modules/(react-native-reanimated/plugin|@react-native/babel-preset)/',

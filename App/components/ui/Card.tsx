@@ -32,7 +32,7 @@ export function Card({ children, gap = 'sm', hero, selected, style, ...rest }: C
           colors={[colors.heroFrom, colors.heroTo]}
           start={[0, 0]}
           end={[1, 1]}
-          style={StyleSheet.absoluteFill}
+          style={[StyleSheet.absoluteFill, styles.behind]}
         />
       )}
       {children}
@@ -51,5 +51,6 @@ export function Card({ children, gap = 'sm', hero, selected, style, ...rest }: C
 }
 
 const styles = StyleSheet.create({
+  behind: { zIndex: -1 },
   card: { borderRadius: corners.card, borderWidth: 1, padding: gaps.lg, overflow: 'hidden' },
 });

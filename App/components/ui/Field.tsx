@@ -49,7 +49,7 @@ export function Field(props: FieldProps) {
     ...input,
     style: [
       styles.input,
-      input.multiline && styles.multiline,
+      input.multiline && [styles.multiline, { minHeight: fontSize * 5.75 }],
       { color: colors.ink, fontFamily, fontSize },
       style,
     ],
@@ -114,6 +114,6 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  multiline: { minHeight: 92, paddingVertical: gaps.md, textAlignVertical: 'top' },
+  multiline: { paddingVertical: gaps.md, textAlignVertical: 'top' },
   fixed: { flexShrink: 0 },
 });

@@ -100,7 +100,11 @@ export function PageTitle(props: PageTitleProps & Pick<PageFrameProps, 'actions'
         <AppText variant="display" role="heading">
           {title}
         </AppText>
-        {subtitle ? <AppText color="inkSoft">{subtitle}</AppText> : null}
+        {subtitle ? (
+          <AppText color="inkSoft" maxScale={1.6}>
+            {subtitle}
+          </AppText>
+        ) : null}
       </Stack>
       {!isUnderBar && actions}
     </Inline>

@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -20,10 +21,16 @@ export function PhotoScreen({ route, navigation }: ScreenProps<'Photo'>) {
   const index = photos.findIndex(({ id }) => id === route.params.photoId);
   const photo = photos[index];
 
+  // A link can name a photo that lies beyond the pages read so far.
+  const { more } = album;
+  useEffect(() => {
+    if (!photo && more && !more.isLoading && !more.hasFailed) more.load();
+  }, [photo, more]);
+
   if (!photo) {
     return (
       <Page>
-        <Loaded query={album}>{() => <Removed />}</Loaded>
+        <Loaded query={more ? { ...album, data: undefined } : album}>{() => <Removed />}</Loaded>
       </Page>
     );
   }
