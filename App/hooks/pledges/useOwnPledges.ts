@@ -1,7 +1,7 @@
-import { useQuery } from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { z } from 'zod';
 
-import { pledgeSchema } from '@domain/pledges/pledge';
+import { pledgeSchema, type Pledge } from '@domain/pledges/pledge';
 
 import { pagesOf } from '@/services/firebase/pages';
 import {
@@ -14,6 +14,7 @@ import { defineOfflineCopy } from '@/services/storage/offlineCopy';
 import { useUserId } from '@/state/sessionStore';
 
 import { useKeptQuery } from '../useKeptQuery';
+import { useOfflineCopy } from '../useOfflineCopy';
 import { usePagedRows } from '../usePagedRows';
 import { usePledgesKey } from './usePledgesKey';
 
@@ -53,7 +54,10 @@ export function useClosedPledges() {
 
 /** Until the server answers, and so also offline, it is as the list of due pledges has it. */
 export function usePledge(pledgeId: string) {
-  const listed = useDuePledges().data?.find(({ id }) => id === pledgeId);
+  const dueKey = usePledgesKey('due');
+  useOfflineCopy(dueKey, dueCopy);
+  const due = useQueryClient().getQueryData<Pledge[]>(dueKey);
+  const listed = due?.find(({ id }) => id === pledgeId);
   const {
     data = listed,
     error,

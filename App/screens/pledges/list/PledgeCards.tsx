@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -18,7 +18,16 @@ import type { Selection } from './useSelection';
 
 const TAP_ECHO_MS = 100;
 
-function Summary({ pledge, detail, tick }: { pledge: Pledge; detail: string; tick?: ReactNode }) {
+/** Remembered, since its card is drawn again whenever the list or the trust's standing is read. */
+const Summary = memo(function Summary({
+  pledge,
+  detail,
+  tick,
+}: {
+  pledge: Pledge;
+  detail: string;
+  tick?: ReactNode;
+}) {
   return (
     <>
       <Inline align="flex-start">
@@ -38,7 +47,7 @@ function Summary({ pledge, detail, tick }: { pledge: Pledge; detail: string; tic
       <Standing pledge={pledge} />
     </>
   );
-}
+});
 
 export function DueCard({ pledge, selection }: { pledge: Pledge; selection: Selection }) {
   const { t } = useTranslation('pledges');

@@ -27,8 +27,10 @@ async function changeEach<Row extends Identified>(
   ofUser: QueryShape<Row>,
   userId: string,
   changeOf: (row: Row) => DocumentData,
+  beforehand?: (page: Row[]) => Promise<void>,
 ): Promise<void> {
   for await (const page of eachPage(db, ofUser, [userId])) {
+    await beforehand?.(page);
     const batch = db.batch();
     for (const row of page) batch.update(docRef(db, ofUser.from, row.id), changeOf(row));
     await batch.commit();
@@ -40,6 +42,13 @@ function withoutDonor(receipt: Receipt): Partial<Receipt> {
   const isIntact = receipt.seal === sealOf(receipt);
   const seal = isIntact ? sealOf({ ...receipt, ...nobody }) : 'broken';
   return { ...nobody, nameKeys: [], pdfKey: null, seal };
+}
+
+async function removeNamedPdfs(context: Context, page: Receipt[]): Promise<void> {
+  for (let from = 0; from < page.length; from += FILES_AT_ONCE) {
+    const some = page.slice(from, from + FILES_AT_ONCE);
+    await Promise.all(some.map((receipt) => removeOutdatedPdfs(context, receipt)));
+  }
 }
 
 /**
@@ -62,10 +71,13 @@ export async function anonymiseGiving(context: Context, userId: string): Promise
   await changeEach(db, allocationsOfUser, userId, () => ({ userId: null }));
 
   await changeEach(db, receiptsOfUser, userId, withoutDonor);
-  for await (const page of eachPage(db, receiptsOfUser, [userId], FILES_AT_ONCE)) {
-    await Promise.all(page.map((receipt) => removeOutdatedPdfs(context, receipt)));
-  }
-  await changeEach(db, receiptsOfUser, userId, () => ({ userId: null }));
+  await changeEach(
+    db,
+    receiptsOfUser,
+    userId,
+    () => ({ userId: null }),
+    (page) => removeNamedPdfs(context, page),
+  );
 
   await removeStatements(context, userId);
   await docRef(db, givingSummaries, userId).delete();
