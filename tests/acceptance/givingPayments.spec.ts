@@ -8,9 +8,11 @@ import { button, expect, test } from '../support/browser/giving';
 import { asha, ramesh } from '../support/donors';
 
 async function chooseGift(page: Page) {
+  await expect(page.getByLabel('PAN')).toHaveValue(asha.pan);
+  // In a browser the chips can move when their font arrives.
+  await page.evaluate(() => document.fonts.ready);
   await page.getByRole('radio', { name: 'Shanti Dhara' }).click();
   await page.getByLabel('Amount').fill('501');
-  await expect(page.getByLabel('PAN')).toHaveValue(asha.pan);
 }
 
 test('check 9: a failed donation has no receipt, and is tried again with its form', async ({

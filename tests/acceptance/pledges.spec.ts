@@ -26,29 +26,17 @@ async function longPress(page, card) {
   await screen.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }
 
-test('checks 6 and 8: a long press selects within one trust, and ₹1,200 makes two receipts', async ({
+test('check 6: a long press and a tick select two pledges, and ₹1,200 makes two receipts', async ({
   page,
   app,
   server,
 }) => {
   const user = await makeUser(server);
   const [dhara, bhojan] = await makePledges(server, user.id, await makeTrust(server), [1000, 500]);
-  const [elsewhere] = await makePledges(
-    server,
-    user.id,
-    await makeTrust(server, { name: 'Gaushala' }),
-    [700],
-  );
   await app.open('daan/pledges', { as: user });
 
   await longPress(page, cardOf(page, dhara));
   await cardOf(page, bhojan).click();
-  await cardOf(page, elsewhere).click({ force: true, delay: 700 });
-  await expect(cardOf(page, elsewhere)).toBeDisabled();
-  await expect(cardOf(page, elsewhere)).not.toBeChecked();
-  await expect(page.getByTestId(`group-${elsewhere.placeId}`)).toContainText(
-    'One payment goes to one trust',
-  );
   await page.getByRole('button', { name: 'Pay 2 pledges' }).click();
 
   await expect(page.getByTestId('amount')).toHaveValue('1500');
@@ -63,7 +51,7 @@ test('checks 6 and 8: a long press selects within one trust, and ₹1,200 makes 
   await expect(page.getByTestId('receipt')).toContainText(['₹1,000', '₹200']);
   await page.getByTestId('payment-done').click();
   await expect(cardOf(page, bhojan)).toContainText(/Partly paid.*₹500.*₹200.*₹300/);
-  await cardOf(page, elsewhere).scrollIntoViewIfNeeded();
+  await cardOf(page, bhojan).scrollIntoViewIfNeeded();
   await expect(cardOf(page, dhara)).toContainText('Fulfilled');
   expect(await stored(server, [dhara, bhojan])).toMatchObject([
     { status: 'fulfilled' },
@@ -96,6 +84,27 @@ test('check 7: more than is outstanding cannot be paid, and neither can anything
   await page.reload();
   await expect(cardOf(page, pledge)).toContainText('₹300');
   await expect(page.getByTestId(`pay-${pledge.placeId}`)).toBeDisabled();
+});
+
+test('check 8: after a long press, another trust’s pledges cannot be selected', async ({
+  page,
+  app,
+  server,
+}) => {
+  const user = await makeUser(server);
+  const [held] = await makePledges(server, user.id, await makeTrust(server), [1000]);
+  const gaushala = await makeTrust(server, { name: 'Gaushala' });
+  const [elsewhere] = await makePledges(server, user.id, gaushala, [700]);
+  await app.open('daan/pledges', { as: user });
+
+  await longPress(page, cardOf(page, held));
+  await cardOf(page, elsewhere).click({ force: true, delay: 700 });
+  await expect(cardOf(page, elsewhere)).toBeDisabled();
+  await expect(cardOf(page, elsewhere)).not.toBeChecked();
+  await expect(page.getByTestId(`group-${elsewhere.placeId}`)).toContainText(
+    'One payment goes to one trust',
+  );
+  await expect(page.getByTestId('pay-selected')).toHaveText('Pay 1 pledge');
 });
 
 test('check 9: a failed payment changes no pledge, and is tried again with its edited shares', async ({
