@@ -11,6 +11,7 @@ import { NotoSansTamil_400Regular } from '@expo-google-fonts/noto-sans-tamil/400
 import { NotoSansTamil_600SemiBold } from '@expo-google-fonts/noto-sans-tamil/600SemiBold';
 import { NotoSerifDevanagari_400Regular } from '@expo-google-fonts/noto-serif-devanagari/400Regular';
 import { Poppins_600SemiBold } from '@expo-google-fonts/poppins/600SemiBold';
+import Ionicons from '@expo/vector-icons/Ionicons';
 
 import type { Script } from '@domain/core/scripts';
 
@@ -28,6 +29,7 @@ export const fontFiles = {
   NotoSansTamil_600SemiBold,
   NotoSerifDevanagari_400Regular,
   Poppins_600SemiBold,
+  ionicons: Ionicons.font.ionicons,
 };
 export type FontFamily = keyof typeof fontFiles;
 

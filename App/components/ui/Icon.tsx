@@ -1,6 +1,7 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { View } from 'react-native';
 
+import { useFont } from '@/hooks/useFont';
 import { tones, type ColorName, type Tone } from '@/theme/colors';
 import { useColors } from '@/theme/useColors';
 
@@ -11,9 +12,12 @@ const centred = { alignItems: 'center', justifyContent: 'center' } as const;
 /** Only decoration: the control or the text beside it carries the label. */
 export function Icon(props: { name: IconName; color?: ColorName; size?: number }) {
   const { name, color = 'brand', size = 22 } = props;
+  const colors = useColors();
+  // Left to the library, every icon would wait for the font by itself.
+  const font = useFont('ionicons');
   return (
     <View aria-hidden style={[centred, { width: size, height: size }]}>
-      <Ionicons name={name} size={size} color={useColors()[color]} />
+      {font && <Ionicons name={name} size={size} color={colors[color]} />}
     </View>
   );
 }
