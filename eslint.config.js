@@ -2,7 +2,7 @@ const { defineConfig, globalIgnores } = require('eslint/config');
 const expo = require('eslint-config-expo/flat');
 
 module.exports = defineConfig([
-  globalIgnores(['dist', '.cache', '**/.expo', 'dev/functions/lib']),
+  globalIgnores(['**/dist', '.cache', '**/.expo', 'dev/functions/lib']),
   expo,
   {
     files: ['**/*.js'],

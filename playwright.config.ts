@@ -5,7 +5,8 @@ import { launchOptions, smallPhone } from './tests/support/browser/phone';
 
 export default defineConfig({
   outputDir: '.cache/playwright',
-  workers: 2,
+  // One more than two cores, since a test spends much of its time waiting.
+  workers: 3,
   fullyParallel: true,
   timeout: 90_000,
   expect: { timeout: 20_000 },

@@ -14,5 +14,5 @@ module.exports = {
   version,
   userInterfaceStyle,
   platforms: [...platforms, 'web'],
-  web: { output: 'single', favicon: '../assets/icon.png' },
+  web: { output: 'single', favicon: path.join(__dirname, '../assets/icon.png') },
 };

@@ -16,7 +16,7 @@ export async function prepareLaunch(outside: Outside): Promise<void> {
   watchNetwork();
   await loadStoredState();
   const { regular, strong, heading } = typefaces[scriptOfLanguage[useSettings.getState().language]];
-  // They load beside the first render; until then the system's own font serves.
-  [regular, strong, heading].forEach(loadFont);
-  await startTranslating();
+  // A font that came later would move the first screen under the user's finger.
+  const fonts = [regular, strong, heading, 'ionicons'] as const;
+  await Promise.all([...fonts.map(loadFont), startTranslating()]);
 }

@@ -6,6 +6,13 @@ import { expect, test } from '../support/browser/fixtures';
 import { findLayoutFaults } from '../support/browser/layoutFaults';
 import { allScenes, playScene } from '../support/browser/scenes';
 
+// A new window and a cold script cache are a quarter of a scene's time.
+test.use({ reuseContext: true });
+test.beforeEach(async ({ context }) => {
+  await context.setOffline(false);
+  await context.clearPermissions();
+});
+
 async function switchLook(detail) {
   const frame = () => new Promise(requestAnimationFrame);
   document.dispatchEvent(new CustomEvent('dev/look', { detail }));
@@ -21,8 +28,8 @@ allScenes().forEach((scene, index) => {
     app,
     server,
   }) => {
-    // Screens share their colours, so the two themes take turns.
     await page.emulateMedia({ reducedMotion: 'reduce' });
+    // Screens share their colours, so the two themes take turns.
     await playScene({ page, app, server }, scene, { dark: index % 2 === 1 });
     await expect(page.getByTestId('broken-screen')).toHaveCount(0);
 
@@ -34,6 +41,8 @@ allScenes().forEach((scene, index) => {
         nodes.map(({ html }) => `${id}: ${html.replace(/ (class|style)=".*?"/g, '')}`),
       );
 
+    // Only the layout is measured, so nothing needs painting.
+    await page.addStyleTag({ content: 'html { visibility: hidden }' });
     for (const textScale of [1, 2]) {
       for (const language of languages) {
         await page.evaluate(switchLook, { language, textScale });

@@ -47,6 +47,18 @@ async function storageFor(server: Context, launch: Launch): Promise<Record<strin
   };
 }
 
+// Playwright presses in the same frame in which it scrolls to a control. The scroll's event may then
+// come between press and release, where react-native-web takes it for a swipe and drops the tap.
+const HOLD_SCROLLS_DURING_A_CLICK = `{
+  let held = null;
+  addEventListener('mousedown', () => (held = new Set()), true);
+  addEventListener('scroll', (event) => held?.add(event.target) && event.stopImmediatePropagation(), true);
+  addEventListener('mouseup', () => {
+    for (const target of held ?? []) setTimeout(() => target.dispatchEvent(new Event('scroll')));
+    held = null;
+  }, true);
+}`;
+
 /** Opens a deep-link path, such as `trust/ID`. A reload afterwards is a restart of the app. */
 export async function openApp(page: Page, server: Context, path: string, launch: Launch = {}) {
   if (launch.location) {
@@ -55,6 +67,7 @@ export async function openApp(page: Page, server: Context, path: string, launch:
   }
   await page.emulateMedia({ colorScheme: launch.dark ? 'dark' : 'light' });
 
+  await page.addInitScript(HOLD_SCROLLS_DURING_A_CLICK);
   const { appUrl } = currentStack();
   const entries = await storageFor(server, launch);
   await page.addInitScript(
