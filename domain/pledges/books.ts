@@ -7,7 +7,7 @@ import { paiseSchema } from '../money/amount';
 import { periodSchema } from './period';
 import { dueStatuses, pledgeSchema, pledgeStatuses } from './pledge';
 
-export const BOOK_PAGE_SIZE = 25;
+export const BOOK_PAGE_SIZE = 20;
 export const EXPORT_ROWS_MAX = 100_000;
 
 /** What narrows a trust's book of pledges or of payments. */
