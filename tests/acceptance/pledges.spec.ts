@@ -178,3 +178,20 @@ test('a devotee makes a pledge and withdraws it, and disowns one at a suspended 
   await page.getByTestId('confirm').click();
   await expect(page.getByTestId('status')).toHaveText(['Cancelled']);
 });
+
+test('a long split table shows every ticked pledge, and the others on request', async ({
+  page,
+  app,
+  server,
+}) => {
+  const user = await makeUser(server);
+  const newest = (
+    await makePledges(server, user.id, await makeTrust(server), Array(25).fill(100))
+  ).at(-1);
+  await app.open(`trust/${newest.placeId}/pay-pledges?pledgeIds=${newest.id}`, { as: user });
+  await expect(shareOf(page, newest)).toHaveValue('100');
+  await page.getByTestId(`tick-${newest.id}`).click();
+  await expect(page.getByTestId(/^tick-/)).toHaveCount(21);
+  await page.getByRole('button', { name: 'Show more' }).click();
+  await expect(page.getByTestId(/^tick-/)).toHaveCount(25);
+});

@@ -1,4 +1,4 @@
-import { memo, useDeferredValue } from 'react';
+import { memo, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -21,6 +21,8 @@ import { gaps } from '@/theme/metrics';
 
 import { Tick } from '../parts/Tick';
 import type { PaymentForm } from './usePaymentForm';
+
+const ROWS_AT_ONCE = 20;
 
 type Handlers = Pick<PaymentForm, 'toggle' | 'editShare'>;
 
@@ -91,8 +93,13 @@ const ShareRow = memo(function ShareRow(props: ShareRowProps) {
 });
 
 export function SplitTable({ pledges, payment }: { pledges: Pledge[]; payment: PaymentForm }) {
-  const { t } = useTranslation('pledges');
-  const { draft, hasOwnShares } = payment;
+  const { t } = useTranslation(['pledges', 'common']);
+  const { draft, hasOwnShares, tickedIds } = payment;
+  const [rowCount, setRowCount] = useState(ROWS_AT_ONCE);
+  // A ticked pledge always shows, and does not vanish when it is unticked.
+  const [firstTicked] = useState(tickedIds);
+  const pinned = new Set([...firstTicked, ...tickedIds]);
+  const shown = pledges.filter(({ id }, index) => index < rowCount || pinned.has(id));
   // One digit of the amount can change every share, and must not wait for them to be drawn.
   const following = useDeferredValue(draft.shareTexts);
   const shareTexts = hasOwnShares ? draft.shareTexts : following;
@@ -100,11 +107,11 @@ export function SplitTable({ pledges, payment }: { pledges: Pledge[]; payment: P
   return (
     <Section title={t('payment.split')}>
       <RowGroup>
-        {pledges.map((pledge) => (
+        {shown.map((pledge) => (
           <ShareRow
             key={pledge.id}
             pledge={pledge}
-            isTicked={payment.tickedIds.includes(pledge.id)}
+            isTicked={tickedIds.includes(pledge.id)}
             text={shareTexts[pledge.id] ?? ''}
             fault={draft.shareFaults.get(pledge.id) ?? null}
             toggle={payment.toggle}
@@ -112,6 +119,14 @@ export function SplitTable({ pledges, payment }: { pledges: Pledge[]; payment: P
           />
         ))}
       </RowGroup>
+      {shown.length < pledges.length && (
+        <Button
+          kind="ghost"
+          compact
+          label={t('common:showMore')}
+          onPress={() => setRowCount(rowCount + ROWS_AT_ONCE)}
+        />
+      )}
       {draft.fault === 'pledges:error.sharesDoNotAddUp' && (
         <Notice tone="caution" text={t('payment.mismatch', sums)} testID="mismatch">
           {draft.sharedPaise > 0 && (
