@@ -7,6 +7,7 @@ import type { PagedRows } from '@/hooks/usePagedRows';
 import { gaps, PAGE_PADDING } from '@/theme/metrics';
 
 import { Button } from './Button';
+import { ListCell } from './ListCell';
 import { ErrorNotice } from './Notice';
 import { PageFrame, PageTitle, type PageFrameProps, type PageTitleProps } from './PageFrame';
 import { Stack } from './Stack';
@@ -38,6 +39,7 @@ export function ListPage<Item>(props: ListPageProps<Item>) {
   return (
     <PageFrame {...frame}>
       <FlashList
+        CellRendererComponent={ListCell}
         data={list.data ?? []}
         renderItem={({ item, index }) => <View style={styles.row}>{renderItem(item, index)}</View>}
         keyExtractor={keyOf}

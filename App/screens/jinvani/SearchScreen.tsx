@@ -3,6 +3,7 @@ import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { ListCell } from '@/components/ui/ListCell';
 import { Field } from '@/components/ui/Field';
 import { PageFrame } from '@/components/ui/PageFrame';
 import { EmptyState, Loading } from '@/components/ui/States';
@@ -29,6 +30,7 @@ function Hits({ query }: { query: string }) {
   const state = query ? 'none' : 'start';
   return (
     <FlashList
+      CellRendererComponent={ListCell}
       ref={list}
       data={hits}
       renderItem={renderHit}

@@ -63,6 +63,7 @@ export const VerseList = memo(function VerseList(props: VerseListProps) {
 
   return (
     <FlashList
+      CellRendererComponent={ListCell}
       ref={list}
       data={indexes}
       renderItem={renderRow}
