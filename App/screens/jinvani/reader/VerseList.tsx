@@ -3,6 +3,8 @@ import { memo, useCallback, useMemo, useRef, useState } from 'react';
 
 import type { Recital, RecitalRow } from '@domain/jinvani/recital';
 
+import { ListCell } from '@/components/ui/ListCell';
+
 import { ClosingRow } from './ClosingRow';
 import { OpeningRow } from './OpeningRow';
 import { useAutoScroll } from './useAutoScroll';
