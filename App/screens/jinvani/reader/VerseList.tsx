@@ -12,6 +12,7 @@ import type { Typesetting } from './useTypesetting';
 import { VerseRow } from './VerseRow';
 
 const ROWS_AT_ONCE = 60;
+const PLACING_MS = 600;
 
 export interface VerseListProps {
   recital: Recital;
@@ -51,6 +52,7 @@ export const VerseList = memo(function VerseList(props: VerseListProps) {
   );
   const list = useRef<FlashListRef<number>>(null);
   const reached = useRef(start);
+  const placedBy = useRef(start === 0 ? 0 : undefined);
   const autoScroll = useAutoScroll(list, isPlaced ? scrollSpeed : 0, onScrolledToEnd);
 
   const renderRow = useCallback(
@@ -81,9 +83,12 @@ export const VerseList = memo(function VerseList(props: VerseListProps) {
       onScroll={({ nativeEvent }) => {
         autoScroll.noteScroll(nativeEvent);
         setIsPlaced(true);
+        placedBy.current ??= Date.now() + PLACING_MS;
         if (!list.current) return;
         const index = indexes[itemBeingRead(list.current, nativeEvent.contentOffset.y)];
         if (index === undefined || index === reached.current) return;
+        // While it places itself the list can be a row out, which a remount would make lasting.
+        if (Math.abs(index - start) === 1 && Date.now() < placedBy.current) return;
         reached.current = index;
         onReach(recital.rowAt(index));
       }}
