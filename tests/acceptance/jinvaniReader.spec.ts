@@ -39,6 +39,29 @@ test('the verse being read stays in view through a change of size or script, and
   await expect(shown(page, 'continue-reading')).toContainText('पद 22');
 });
 
+test('a scroll in the instant after a jump is never taken and then taken back', async ({
+  page,
+  app,
+}) => {
+  await app.open('jinvani/text/bhaktamar-stotra-48', { language: 'hi' });
+  await shown(page, 'place').click();
+  await shown(page, 'go-number').fill('20');
+  const labels = await shown(page, 'go').evaluate(async (go: HTMLElement) => {
+    const find = (testId) => document.querySelector(`[data-testid=${testId}]`);
+    go.click();
+    await new Promise((resume) => setTimeout(resume));
+    find('verse-22').scrollIntoView();
+    const seen = [];
+    while (seen.length < 40) {
+      await new Promise(requestAnimationFrame);
+      seen.push(find('place-label').textContent);
+    }
+    return seen;
+  });
+  expect(new Set(labels)).toEqual(new Set(['20 / 48']));
+  await expectVerseAtTop(page, 20);
+});
+
 test('a long text jumps by its contents, and scrolls both ways without skipping a verse', async ({
   page,
   app,

@@ -8,11 +8,11 @@ import { ListCell } from '@/components/ui/ListCell';
 import { ClosingRow } from './ClosingRow';
 import { OpeningRow } from './OpeningRow';
 import { useAutoScroll } from './useAutoScroll';
+import { usePlacing } from './usePlacing';
 import type { Typesetting } from './useTypesetting';
 import { VerseRow } from './VerseRow';
 
 const ROWS_AT_ONCE = 60;
-const PLACING_MS = 600;
 
 export interface VerseListProps {
   recital: Recital;
@@ -43,7 +43,6 @@ export const VerseList = memo(function VerseList(props: VerseListProps) {
   const { recital, typesetting, scrollSpeed, onReach, onScrolledToEnd, onPressVerse } = props;
   const [start] = useState(props.startIndex);
   const [reach, setReach] = useState({ back: ROWS_AT_ONCE, on: ROWS_AT_ONCE });
-  const [isPlaced, setIsPlaced] = useState(start === 0);
   const first = Math.max(start - reach.back, 0);
   const end = Math.min(start + reach.on, recital.rowCount);
   const indexes = useMemo(
@@ -52,7 +51,7 @@ export const VerseList = memo(function VerseList(props: VerseListProps) {
   );
   const list = useRef<FlashListRef<number>>(null);
   const reached = useRef(start);
-  const placedBy = useRef(start === 0 ? 0 : undefined);
+  const { isPlaced, noteLayout, letGo } = usePlacing(list, start - first);
   const autoScroll = useAutoScroll(list, isPlaced ? scrollSpeed : 0, onScrolledToEnd);
 
   const renderRow = useCallback(
@@ -78,17 +77,17 @@ export const VerseList = memo(function VerseList(props: VerseListProps) {
       onEndReached={() => setReach(({ back, on }) => ({ back, on: on + ROWS_AT_ONCE }))}
       onStartReachedThreshold={2}
       onEndReachedThreshold={4}
-      onScrollBeginDrag={autoScroll.hold}
+      onCommitLayoutEffect={noteLayout}
+      onScrollBeginDrag={() => {
+        letGo();
+        autoScroll.hold();
+      }}
       onScrollEndDrag={autoScroll.release}
       onScroll={({ nativeEvent }) => {
         autoScroll.noteScroll(nativeEvent);
-        setIsPlaced(true);
-        placedBy.current ??= Date.now() + PLACING_MS;
-        if (!list.current) return;
+        if (!isPlaced || !list.current) return;
         const index = indexes[itemBeingRead(list.current, nativeEvent.contentOffset.y)];
         if (index === undefined || index === reached.current) return;
-        // While it places itself the list can be a row out, which a remount would make lasting.
-        if (Math.abs(index - start) === 1 && Date.now() < placedBy.current) return;
         reached.current = index;
         onReach(recital.rowAt(index));
       }}
