@@ -1,5 +1,7 @@
 import { sects } from '@domain/core/sects';
+import { VerseIndex } from '@domain/jinvani/search/verseIndex';
 import { shelf } from '@domain/jinvani/shelf';
+import { isForSect, versesOf } from '@domain/jinvani/text';
 
 import { publishedEntries } from '../../operator/jinvani/catalogue';
 import { expect, test } from '../support/browser/fixtures';
@@ -113,6 +115,26 @@ test('on a first launch with no network, a remembered line opens at its verse an
   await expect(shown(page, 'excerpt-bhaktamar-stotra-48-26')).toContainText('ತುಭ್ಯಂ');
   await page.getByRole('button', { name: 'ಗುರುತು ತೆಗೆಯಿರಿ' }).click();
   await expect(shown(page, 'no-bookmarks')).toBeVisible();
+});
+
+test('scrolling brings every hit, and the next key starts again from the top', async ({
+  page,
+  app,
+}) => {
+  await app.network('none');
+  await app.open('jinvani/search');
+  await expect(shown(page, 'text-navkar-mantra')).toBeVisible();
+  await shown(page, 'search-field').fill('mangal');
+  await expect(shown(page, 'text-chattari-mangalam')).toBeVisible();
+  const verses = new VerseIndex();
+  for (const text of shelf) if (isForSect(text, 'digambar')) verses.add(text, 1, versesOf(text));
+  const expected = verses.find('mangal', 40).map(({ textId, position }) => `${textId}-${position}`);
+  expect(await shown(page, /^excerpt-/).count()).toBeLessThan(expected.length);
+  const seen = await scrollThrough(shown(page, 'hits'), 'excerpt-', 100);
+  expect(seen.sort()).toEqual(expected.sort());
+
+  await shown(page, 'search-field').fill('mangala');
+  await expect(shown(page, 'text-chattari-mangalam')).toBeInViewport();
 });
 
 test('the daily paath is put in order, and scrolls by itself from one text into the next', async ({

@@ -1,4 +1,4 @@
-import { Children, type ReactNode } from 'react';
+import { Children, memo, type ReactNode } from 'react';
 import { Text, type TextProps, type TextStyle } from 'react-native';
 
 import { splitByScript, type ScriptRun } from '@domain/core/scripts';
@@ -33,7 +33,7 @@ function Run({ run, face }: { run: ScriptRun; face: Face }) {
 }
 
 /** All text goes through this: it picks the font and line height from the script of its content. */
-export function AppText(props: AppTextProps) {
+export const AppText = memo(function AppText(props: AppTextProps) {
   const {
     variant = 'body',
     color = 'ink',
@@ -81,4 +81,4 @@ export function AppText(props: AppTextProps) {
         : children}
     </Text>
   );
-}
+});

@@ -1,4 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import { useFont } from '@/hooks/useFont';
@@ -10,7 +11,11 @@ export type IconName = keyof typeof Ionicons.glyphMap;
 const centred = { alignItems: 'center', justifyContent: 'center' } as const;
 
 /** Only decoration: the control or the text beside it carries the label. */
-export function Icon(props: { name: IconName; color?: ColorName; size?: number }) {
+export const Icon = memo(function Icon(props: {
+  name: IconName;
+  color?: ColorName;
+  size?: number;
+}) {
   const { name, color = 'brand', size = 22 } = props;
   const colors = useColors();
   // Left to the library, every icon would wait for the font by itself.
@@ -20,7 +25,7 @@ export function Icon(props: { name: IconName; color?: ColorName; size?: number }
       {font && <Ionicons name={name} size={size} color={colors[color]} />}
     </View>
   );
-}
+});
 
 export function IconDisc(props: { name: IconName; tone?: Tone; size?: number }) {
   const { name, tone = 'brand', size = 44 } = props;

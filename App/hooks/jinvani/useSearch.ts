@@ -10,7 +10,7 @@ import { useSect } from '@/state/settingsStore';
 
 import { useLibrary, useLibraryRefresh, type Library } from './useLibrary';
 
-const MOST_HITS = 40;
+const MOST_OF_A_KIND = 40;
 
 export interface Hit {
   entry: LibraryEntry;
@@ -33,21 +33,30 @@ function useIndex<Index>(
   }).data;
 }
 
+export interface Search {
+  /** Texts first and then verses. An empty query gives the library from its start. */
+  find(query: string, most: number): Hit[];
+  /** False while something is still being indexed. */
+  isComplete: boolean;
+}
+
 /** Searches the names of all texts, and the verses of those on the phone. It needs no network. */
-export function useSearch(query: string): { hits: Hit[]; isComplete: boolean } {
+export function useSearch(): Search {
   const library = useLibrary();
   useLibraryRefresh();
   const titles = useIndex('titles', library, indexTitles);
   const verses = useIndex('verses', library, indexVerses);
-  const hits = useMemo(() => {
+  return useMemo(() => {
     const hitsIn = (textId: string, excerpt: Excerpt | null): Hit[] => {
       const entry = library?.get(textId);
       return entry ? [{ entry, excerpt }] : [];
     };
-    return [
-      ...(titles?.find(query).slice(0, MOST_HITS) ?? []).flatMap((id) => hitsIn(id, null)),
-      ...(verses?.find(query, MOST_HITS) ?? []).flatMap((found) => hitsIn(found.textId, found)),
-    ];
-  }, [library, query, titles, verses]);
-  return { hits, isComplete: titles !== undefined && verses !== undefined };
+    function find(query: string, most: number): Hit[] {
+      const ids = query ? (titles?.find(query) ?? []) : [...(library?.keys() ?? [])];
+      const texts = ids.slice(0, Math.min(most, MOST_OF_A_KIND)).flatMap((id) => hitsIn(id, null));
+      const excerpts = verses?.find(query, Math.min(most - texts.length, MOST_OF_A_KIND)) ?? [];
+      return [...texts, ...excerpts.flatMap((excerpt) => hitsIn(excerpt.textId, excerpt))];
+    }
+    return { find, isComplete: titles !== undefined && verses !== undefined };
+  }, [library, titles, verses]);
 }

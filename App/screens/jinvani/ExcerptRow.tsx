@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { convertScript } from '@domain/jinvani/letters/convert';
 import type { LibraryEntry } from '@domain/jinvani/library';
@@ -15,10 +14,9 @@ import { dotted, useTextWords } from './useTextWords';
 /** A line of a verse, which opens its text at that verse. */
 export function ExcerptRow(props: { entry: LibraryEntry; excerpt: Excerpt; aside?: ReactNode }) {
   const { textId, position, label, line } = props.excerpt;
-  const { t } = useTranslation('jinvani');
   const navigation = useNavigation();
   const script = useReadingScript();
-  const { title } = useTextWords(props.entry);
+  const { t, title } = useTextWords(props.entry);
   return (
     <SplitCard
       onPress={() => navigation.navigate('Reader', { textId, verse: position })}

@@ -17,31 +17,38 @@ interface SplitCardProps {
   testID: string;
 }
 
+export const LEAST_CARD_HEIGHT = 74;
+
 export function SplitCard({ children, onPress, ornament, aside, error, testID }: SplitCardProps) {
   const isLargeText = useLargeText();
   return (
     <Card gap="none" style={styles.card}>
-      <View style={!isLargeText && styles.beside}>
-        <Tappable
-          onPress={onPress}
-          style={[styles.main, !isLargeText && styles.fill]}
-          testID={testID}
-        >
-          {!isLargeText && ornament}
-          <View style={styles.words}>{children}</View>
-        </Tappable>
-        {aside ? <View style={styles.aside}>{aside}</View> : null}
-      </View>
-      {error ? <ErrorNotice error={error} /> : null}
+      <Tappable onPress={onPress} style={styles.main} testID={testID}>
+        {!isLargeText && ornament}
+        <View style={styles.words}>{children}</View>
+      </Tappable>
+      {aside && isLargeText ? <View style={[styles.under, styles.controls]}>{aside}</View> : aside}
+      {error ? (
+        <View style={styles.under}>
+          <ErrorNotice error={error} />
+        </View>
+      ) : null}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { padding: gaps.xs, borderRadius: corners.field },
-  beside: { flexDirection: 'row' },
-  fill: { flex: 1 },
-  main: { flexDirection: 'row', alignItems: 'center', gap: gaps.xs, padding: gaps.xs },
+  card: {
+    minHeight: LEAST_CARD_HEIGHT,
+    padding: gaps.xs,
+    borderRadius: corners.field,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    alignItems: 'center',
+  },
+  main: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: gaps.xs, padding: gaps.xs },
   words: { flex: 1, paddingHorizontal: gaps.xs },
-  aside: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end' },
+  under: { width: '100%' },
+  controls: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end' },
 });

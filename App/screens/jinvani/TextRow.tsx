@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
 import type { LibraryEntry } from '@domain/jinvani/library';
@@ -19,10 +18,9 @@ import { dotted, useTextWords } from './useTextWords';
 
 export const TextRow = memo(function TextRow(props: { entry: LibraryEntry; removable?: boolean }) {
   const { entry, removable } = props;
-  const { t } = useTranslation('jinvani');
   const navigation = useNavigation();
   const { brand } = useColors();
-  const { title, author, recension } = useTextWords(entry);
+  const { t, title, author, recension } = useTextWords(entry);
   const { isBusy, error, setSaved } = useTextKeeping(entry);
   const isOnline = entry.keptIn === 'online';
 

@@ -10,6 +10,7 @@ export function useTextWords(text: TextLabel) {
   const { t } = useTranslation('jinvani');
   const script = useReadingScript();
   return {
+    t,
     title: titleIn(text, script),
     author: authorIn(text, script) ?? t('traditional'),
     recension: text.recension && t(`recension.${text.recension}`),

@@ -1,5 +1,5 @@
 import type { LibraryEntry } from '@domain/jinvani/library';
-import { TitleIndex } from '@domain/jinvani/search/titleIndex';
+import { firstLetters, TitleIndex } from '@domain/jinvani/search/titleIndex';
 import { VerseIndex } from '@domain/jinvani/search/verseIndex';
 import { versesOf } from '@domain/jinvani/text';
 
@@ -7,13 +7,15 @@ import { textOnPhone } from './texts';
 
 const SLICE = 150;
 
-/** Lets the keyboard's events through between slices. */
+/** Lets the keyboard's events through. */
+const pause = () => new Promise((resume) => setTimeout(resume));
+
 async function inSlices<Item>(
   items: readonly Item[],
   work: (slice: Item[], start: number) => void,
 ) {
   for (let start = 0; start < items.length; start += SLICE) {
-    if (start > 0) await new Promise((resume) => setTimeout(resume));
+    if (start > 0) await pause();
     work(items.slice(start, start + SLICE), start);
   }
 }
@@ -21,6 +23,9 @@ async function inSlices<Item>(
 export async function indexTitles(entries: readonly LibraryEntry[]): Promise<TitleIndex> {
   const index = new TitleIndex();
   await inSlices(entries, (slice) => index.add(slice));
+  if (entries.length > SLICE) {
+    for (const letter of firstLetters) await pause().then(() => index.find(letter));
+  }
   return index;
 }
 

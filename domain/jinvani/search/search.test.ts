@@ -77,6 +77,14 @@ test.each(scripts)('every line of the shelf is found as it is shown in %s', (scr
   expect(missed).toEqual([]);
 });
 
+test('the first letter of the next word keeps the hits, and a text added later is found', () => {
+  const titles = new TitleIndex();
+  expect(titles.find('b')).toEqual([]);
+  titles.add(digambar.texts);
+  expect(titles.find('भ')).toContain('bhaktamar-stotra-48');
+  expect(titles.find('bhaktamar s')).toEqual(titles.find('bhaktamar'));
+});
+
 test('a query with no sound in it finds nothing, and none gives more than the limit', () => {
   for (const query of ['', '  ', '॥', '.*', 'zzqqxx']) {
     expect([digambar.titles.find(query), digambar.verses.find(query, 5)]).toEqual([[], []]);

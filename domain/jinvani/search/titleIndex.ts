@@ -22,6 +22,9 @@ function foldNames(text: TextLabel): FoldedNames {
   return { id: text.id, names, author, voiceless: withoutVoicing(`${names} ${author}`) };
 }
 
+/** A first letter matches much of the library, so its answer is kept, and worth finding early. */
+export const firstLetters = [...'abcdeghijklmnoprstuvy'];
+
 /** Finds texts by title, alias or author, in any of the scripts and in loose spelling. */
 export class TitleIndex {
   private readonly index = new MiniSearch<FoldedNames>({
@@ -30,20 +33,39 @@ export class TitleIndex {
     searchOptions: { combineWith: 'AND', prefix: true, boost: { names: 3 }, maxFuzzy: 2 },
   });
 
+  private readonly byFirstSound = new Map<string, string[]>();
+
   add(texts: readonly TextLabel[]): void {
     this.index.addAll(texts.map(foldNames));
+    this.byFirstSound.clear();
   }
 
-  /** Ids, best first. Near misses are tried only when nothing matches as it was typed. */
+  /** Ids, best first. */
   find(query: string): string[] {
     const inTamil = splitByScript(query).some((run) => run.script === 'tamil');
-    const fields = inTamil ? ['voiceless'] : ['names', 'author'];
-    const spellings = new Set([wordSounds(query).join(' '), asOneWord(query).join(' ')]);
-    const queries = [...spellings].map((words) => (inTamil ? withoutVoicing(words) : words));
+    // A last word that has only its first sound yet would match nearly everything.
+    const words = wordSounds(query)
+      .join(' ')
+      .replace(/ [a-z]$/, '');
+    const spellings = [...new Set([words, asOneWord(query).join(' ')])];
+    if (inTamil) return this.search(spellings.map(withoutVoicing), ['voiceless']);
+    const sound = spellings.join();
+    const ids = this.byFirstSound.get(sound) ?? this.search(spellings, ['names', 'author']);
+    if (sound.length === 1) this.byFirstSound.set(sound, ids);
+    return ids;
+  }
+
+  /** Near misses are tried only when nothing matches as it was typed. */
+  private search(spellings: string[], fields: string[]): string[] {
     const search = (fuzzy: (word: string) => number | false) =>
       this.index.search({
         combineWith: 'OR',
-        queries: queries.map((words) => ({ combineWith: 'AND', queries: [words], fields, fuzzy })),
+        queries: spellings.map((words) => ({
+          combineWith: 'AND',
+          queries: [words],
+          fields,
+          fuzzy,
+        })),
       });
     const asTyped = search(() => false);
     const found = asTyped.length > 0 ? asTyped : search((word) => word.length > 3 && 0.25);
