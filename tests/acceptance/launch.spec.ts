@@ -42,6 +42,8 @@ test('the tithi waits for no network, table, map, Firebase or other language', a
     );
   expect(await wereEarly(/appName:"Parvadeep"/)).toEqual([true]);
   expect(await wereEarly(/appName:"\\u0/)).toEqual([false]);
+  const zodsSpanish = /Demasiado grande/;
+  expect(await wereEarly(zodsSpanish)).toEqual([false]);
   expect(await wereEarly(/firestore\.googleapis\.com/)).toEqual([false]);
   const largeTable = /^.{0,60}exports=[^]{100000}/;
   expect(await wereEarly(largeTable)).toEqual([false]);
