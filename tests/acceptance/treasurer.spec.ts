@@ -64,6 +64,32 @@ test('a treasurer records bolis from the keyboard, loses none to the network, an
   await expect(page.getByTestId('adjustment')).toContainText(/₹2,000 to ₹3,100.*book receipt 214/);
 });
 
+test('a pledge whose answer was lost comes back after a restart, and is recorded once', async ({
+  page,
+  app,
+  server,
+}) => {
+  const { place } = await makeTrust(server, {}, ['Bhojan']);
+  const inBook = async () =>
+    (await server.db.collection('pledges').where('placeId', '==', place.id).get()).size;
+  await app.open(`admin/${place.id}/record-pledge`, { as: await makeAdmin(server, place.id) });
+  await page.getByTestId('contact').focus();
+  await app.network('dropping');
+  await typeIn(page, freshMobile(), 'Mohan Lal', '1100');
+  await expect(page.getByTestId('footer-note')).toContainText('No answer came');
+  await expect.poll(inBook).toBe(1);
+
+  await app.network('normal');
+  await page.reload();
+  await expect(page.getByTestId('name')).toHaveValue('Mohan Lal');
+  await expect(page.getByTestId('footer-note')).toContainText('No answer came');
+  await page.getByTestId('save-and-next').click();
+  await expect(page.getByTestId('footer-note')).toHaveText('Saved: Mohan Lal, ₹1,100');
+  expect(await inBook()).toBe(1);
+  await page.reload();
+  await expect(page.getByTestId('name')).toHaveValue('');
+});
+
 test('the owner narrows the payments and exports them', async ({ page, app, server }) => {
   const { place, categories } = await makeTrust(server);
   const owner = await makeAdmin(server, place.id);

@@ -1,11 +1,8 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { useState } from 'react';
 
-import { Refusal } from '@domain/core/refusal';
 import type { PledgeAction, PledgeInput } from '@domain/pledges/calls';
 
 import { refreshTrust } from '@/hooks/giving/keys';
-import { newId } from '@/services/ids';
 import { callPledges } from '@/services/pledges/actions';
 import { useUserId } from '@/state/sessionStore';
 
@@ -24,13 +21,4 @@ export function usePledgeAction<Action extends PledgeAction>(action: Action) {
     },
     onSettled: () => void client.invalidateQueries({ queryKey, refetchType }),
   });
-}
-
-/** It lasts until a pledge is known to be saved, so that not even an edited retry makes a second. */
-export function useIdempotencyKey() {
-  const [idempotencyKey, setKey] = useState(newId);
-  function onSettled(_saved: unknown, error: unknown) {
-    if (!error || (error instanceof Refusal && error.kind === 'already-exists')) setKey(newId());
-  }
-  return { idempotencyKey, onSettled };
 }

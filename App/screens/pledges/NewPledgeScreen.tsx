@@ -13,8 +13,7 @@ import { Button } from '@/components/ui/Button';
 import { FormField } from '@/components/ui/FormField';
 import { Notice } from '@/components/ui/Notice';
 import { Page } from '@/components/ui/Page';
-import { useIdempotencyKey, usePledgeAction } from '@/hooks/pledges/usePledgeAction';
-import { useErrorText } from '@/hooks/useErrorText';
+import { usePledgeSaving } from '@/hooks/pledges/usePledgeSaving';
 import { useProfile } from '@/hooks/useProfile';
 import type { ScreenProps } from '@/navigation/routes';
 import { flash } from '@/state/flashStore';
@@ -28,17 +27,15 @@ const resolver = zodResolver(pledgeFormSchema);
 function NewPledgeForm({ place, categories }: OpenTrust) {
   const { t } = useTranslation('pledges');
   const navigation = useNavigation();
-  const errorText = useErrorText();
   const isSignedIn = useUserId() !== null;
   const savedName = useProfile().data?.displayName;
-  const promise = usePledgeAction('promise');
-  const { idempotencyKey, onSettled } = useIdempotencyKey();
+  const { saving, typedBefore, problem, begin, onSettled } = usePledgeSaving('promise', place.id);
   const { control, handleSubmit, getValues, resetField, formState } = useForm({
     resolver,
-    defaultValues: blankPledge(categories),
+    defaultValues: { ...blankPledge(categories), ...typedBefore },
   });
   const save = handleSubmit((pledge) =>
-    promise.mutate({ ...pledge, placeId: place.id, idempotencyKey }, { onSettled }),
+    saving.mutate({ ...pledge, ...begin(getValues()) }, { onSettled }),
   );
   const scroller = useRef<ScrollView>(null);
 
@@ -48,7 +45,7 @@ function NewPledgeForm({ place, categories }: OpenTrust) {
   }, [savedName, getValues, resetField]);
 
   // After the render in which the guard has let go.
-  const pledgeId = promise.data?.pledge.id;
+  const pledgeId = saving.data?.pledge.id;
   useEffect(() => {
     if (!pledgeId) return;
     flash(t('new.done'));
@@ -62,10 +59,10 @@ function NewPledgeForm({ place, categories }: OpenTrust) {
       scrollRef={scroller}
       footer={
         <>
-          <FooterNote text={promise.error && errorText(promise.error)} />
+          <FooterNote text={problem} />
           <Button
             label={t(isSignedIn ? 'new.save' : 'new.signIn')}
-            busy={promise.isPending}
+            busy={saving.isPending}
             onPress={isSignedIn ? save : () => navigation.navigate('SignIn')}
             testID="save"
           />

@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -9,7 +10,8 @@ import { pledgeCalls } from '@domain/pledges/calls';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { ErrorNotice } from '@/components/ui/Notice';
-import { useIdempotencyKey, usePledgeAction } from '@/hooks/pledges/usePledgeAction';
+import { usePledgeAction } from '@/hooks/pledges/usePledgeAction';
+import { newId } from '@/services/ids';
 
 import { DevoteeFields } from './DevoteeFields';
 
@@ -28,7 +30,7 @@ export function CorrectStep({
 }: StepProps) {
   const { t } = useTranslation();
   const correct = usePledgeAction('correct');
-  const { idempotencyKey } = useIdempotencyKey();
+  const [idempotencyKey] = useState(newId);
   const form = useForm({
     resolver,
     defaultValues: { contact: '', devoteeName: devoteeName ?? '' },

@@ -18,10 +18,8 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Page } from '@/components/ui/Page';
 import { Section } from '@/components/ui/Section';
-import { useIdempotencyKey, usePledgeAction } from '@/hooks/pledges/usePledgeAction';
-import { useErrorText } from '@/hooks/useErrorText';
+import { usePledgeSaving } from '@/hooks/pledges/usePledgeSaving';
 import type { ScreenProps } from '@/navigation/routes';
-import { isUnreachable } from '@/services/failures';
 
 import { blankPledge, pledgeFormSchema } from '../parts/pledgeForm';
 import { PledgeFormGate, type OpenTrust } from '../parts/PledgeFormGate';
@@ -34,13 +32,11 @@ const resolver = zodResolver(pledgeFormSchema.extend({ contact: contactSchema })
 
 function RecordPledgeForm({ place, categories, isOwner }: OpenTrust & { isOwner: boolean }) {
   const { t } = useTranslation('pledges');
-  const errorText = useErrorText();
-  const record = usePledgeAction('record');
-  const { idempotencyKey, onSettled } = useIdempotencyKey();
+  const { saving, typedBefore, problem, begin, onSettled } = usePledgeSaving('record', place.id);
   const [recorded, setRecorded] = useState<TrustPledge[]>([]);
   const [opened, setOpened] = useState<TrustPledge>();
   const blank = { ...blankPledge(categories), contact: '' };
-  const form = useForm({ resolver, defaultValues: blank });
+  const form = useForm({ resolver, defaultValues: { ...blank, ...typedBefore } });
   const { control } = form;
   const scroller = useRef<ScrollView>(null);
   const contactRef = useRef<TextInput>(null);
@@ -52,7 +48,7 @@ function RecordPledgeForm({ place, categories, isOwner }: OpenTrust & { isOwner:
     form.reset({ ...blank, categoryId: form.getValues('categoryId') });
   }
   const save = form.handleSubmit((pledge) =>
-    record.mutate({ ...pledge, placeId: place.id, idempotencyKey }, { onSuccess, onSettled }),
+    saving.mutate({ ...pledge, ...begin(form.getValues()) }, { onSuccess, onSettled }),
   );
 
   useEffect(() => {
@@ -60,17 +56,14 @@ function RecordPledgeForm({ place, categories, isOwner }: OpenTrust & { isOwner:
   }, [recorded.length]);
 
   const [last] = recorded;
-  const failure = record.error;
   return (
     <Page
       title={t('record.title')}
       scrollRef={scroller}
       footer={
         <>
-          {failure && (
-            <FooterNote text={isUnreachable(failure) ? t('record.noAnswer') : errorText(failure)} />
-          )}
-          {!failure && last?.status === 'open' && (
+          <FooterNote text={problem} />
+          {!problem && last?.status === 'open' && (
             <FooterNote
               color="good"
               text={t('record.saved', {
@@ -81,7 +74,7 @@ function RecordPledgeForm({ place, categories, isOwner }: OpenTrust & { isOwner:
           )}
           <Button
             label={t('record.saveAndNext')}
-            busy={record.isPending}
+            busy={saving.isPending}
             onPress={save}
             testID="save-and-next"
           />
@@ -105,7 +98,7 @@ function RecordPledgeForm({ place, categories, isOwner }: OpenTrust & { isOwner:
         name="amountPaise"
         inputRef={amountRef}
         // The next devotee's number, typed before the answer comes, must not lengthen this amount.
-        tidy={(typed) => (record.isPending ? form.getValues('amountPaise') : typed)}
+        tidy={(typed) => (saving.isPending ? form.getValues('amountPaise') : typed)}
         {...movesOn}
         enterKeyHint="done"
         onSubmitEditing={() => void save()}
