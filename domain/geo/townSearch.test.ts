@@ -66,6 +66,10 @@ describe('towns', () => {
     'Girnar, Gujarat': ['Girnar', 'Girnarji'],
     'Shankheshwar, Gujarat': ['Shankheshwar', 'Sankeswar tirth'],
     'Aurangabad, Bihar': ['Aurangabad, Bihar', 'औरंगाबाद बिहार'],
+    'Chhatrapati Sambhajinagar, Maharashtra': ['Aurangabad'],
+    // A larger town sounds the same.
+    'Patan, Gujarat': ['patan'],
+    'Siwana, Rajasthan': ['Siwana'],
     // We list no Indic name for these.
     'Nadiad, Gujarat': ['નડિયાદ'],
     'Neemuch, Madhya Pradesh': ['नीमच'],

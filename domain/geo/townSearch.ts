@@ -22,6 +22,14 @@ export interface TownScope {
 /** An Indic script writes an a after every bare consonant, whether or not it is spoken. */
 const withoutA = (sound: string) => sound.replace(/a/g, '');
 
+/** Patan comes before Patna, which sounds like it, but an old name such as Aurangabad keeps its city. */
+function exactFirst(towns: Town[], name: string): Town[] {
+  if (spell(towns[0]?.name ?? '').consonants !== spell(name).consonants) return towns;
+  const isExact = (town: Town) =>
+    [town.name, ...town.localNames].some((own) => own.toLowerCase() === name.toLowerCase());
+  return [...towns.filter(isExact), ...towns.filter((town) => !isExact(town))];
+}
+
 function townsCalled(name: string, tables: TownTable[], stillTyping: boolean): Town[] {
   // English writes ड़ and ढ़ now as d (Kheda) and now as r (Barmer, Chittorgarh).
   const withR = name.normalize('NFD').replace(/(.)[डढડઢ]\u093c?/g, '$1र');
@@ -47,7 +55,8 @@ function townsCalled(name: string, tables: TownTable[], stillTyping: boolean): T
     hits.push(...sameVowels, ...alike);
   }
   if (script === 'tamil') hits.push(...spelled('unvoiced'));
-  return [...new Map(hits.map(({ town }) => [town.name + town.lat, town])).values()];
+  const towns = new Map(hits.map(({ town }) => [town.name + town.lat, town]));
+  return exactFirst([...towns.values()], name);
 }
 
 /** Towns, tirths or the pincode area for what has been typed so far, likeliest first. */
