@@ -1,3 +1,4 @@
+import { HOUR } from '@domain/core/time';
 import type { Payment } from '@domain/payments/payment';
 import { donationCategories } from '@domain/places/donationCategory';
 import { receiptIdsOf } from '@domain/receipts/receipt';
@@ -12,6 +13,7 @@ import type { Scene, Step } from './scene';
 const { mandir80G, mandirNon80G, suspended } = knownTrusts;
 const donate = `donate/${mandir80G.place.id}`;
 const ofPayment = ({ id }: Payment) => `payment/${id}`;
+const ofReceipt = (payment: Payment) => `receipt/${receiptIdsOf(payment)}`;
 const ofRepeat = ({ id, placeId }: Payment) => `donate/${placeId}?repeatPaymentId=${id}`;
 
 /** A scene with a donor of its own, whose past `pathAfter` arranges. */
@@ -28,6 +30,12 @@ const afterGiving = (
     return { as: donor.user, path: await pathAfter(donor, server) };
   },
 });
+
+async function refunded({ give }: TestDonor, server: DevContext): Promise<Payment> {
+  const payment = await give(9_99_999);
+  await reversePayment(server, payment.id);
+  return payment;
+}
 
 export const scenes: Scene[] = [
   {
@@ -105,14 +113,34 @@ export const scenes: Scene[] = [
     { see: 'payment-excess' },
   ),
   afterGiving(
-    'receipt-void',
-    async ({ give }, server) => {
-      const payment = await give(9_99_999);
-      await reversePayment(server, payment.id);
-      return `receipt/${receiptIdsOf(payment)}`;
+    'payment-held',
+    async ({ give }, { gateway }) => {
+      const payment = await give(501, { outcome: 'pending' });
+      gateway.attempt(payment.orderId, 'paid', { amountPaise: 51_100 });
+      return ofPayment(payment);
     },
-    { see: 'receipt' },
+    { see: 'payment-held' },
   ),
+  afterGiving(
+    'payment-made-later',
+    async ({ give }) => {
+      const failed = await give(501, { outcome: 'failed' });
+      await give(501);
+      return ofPayment(failed);
+    },
+    { see: 'later-try' },
+  ),
+  afterGiving(
+    'payment-expired',
+    ({ give }) => give(501, { at: Date.now() - HOUR, outcome: 'pending' }).then(ofPayment),
+    { see: 'try-again' },
+  ),
+  afterGiving('payment-refunded', (...given) => refunded(...given).then(ofPayment), {
+    see: 'receipt',
+  }),
+  afterGiving('receipt', ({ give }) => give(5100).then(ofReceipt), { see: 'receipt' }),
+  afterGiving('receipt-void', (...given) => refunded(...given).then(ofReceipt), { see: 'receipt' }),
+  { name: 'receipt-error', path: 'receipt/unknown', as: 'fresh', steps: [{ see: 'error-state' }] },
   {
     name: 'payment-offline',
     path: 'payment/unseen',
@@ -134,5 +162,7 @@ export const scenes: Scene[] = [
     steps: [{ see: 'payment-row' }, { tap: 'filter-trust' }, { network: 'none' }],
   },
   { name: 'history-empty', path: 'daan', as: 'fresh', steps: [{ see: 'no-donations' }] },
+  { name: 'history-signed-out', path: 'daan', steps: [{ see: 'sign-in' }] },
   { name: 'statements', path: 'statements', as: 'devotee', steps: [{ see: 'statement' }] },
+  { name: 'statements-empty', path: 'statements', as: 'fresh', steps: [{ see: 'no-statements' }] },
 ];

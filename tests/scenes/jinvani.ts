@@ -46,6 +46,7 @@ export const scenes: Scene[] = [
     sect: 'other',
     steps: [{ tap: 'category-bhajan' }, { see: 'no-texts' }],
   },
+  { name: 'search-start', path: 'jinvani/search', steps: [{ see: 'text-navkar-mantra' }] },
   { name: 'search', path: 'jinvani/search', steps: searchFor('mangal', 'text-chattari-mangalam') },
   { name: 'search-empty', path: 'jinvani/search', steps: searchFor('zzqqxx', 'search-none') },
   {

@@ -32,15 +32,15 @@ const atSuspendedTrust: Scene = {
   },
 };
 
-const emptyBook: Scene = {
-  name: 'trust-pledges-empty',
+const emptyBook = (book: string): Scene => ({
+  name: `trust-${book}-empty`,
   path: '',
   steps: [{ see: 'empty-book' }],
   async prepare(server) {
     const { place } = await makeTrust(server);
-    return { as: await makeAdmin(server, place.id), path: `admin/${place.id}/pledges` };
+    return { as: await makeAdmin(server, place.id), path: `admin/${place.id}/${book}` };
   },
-};
+});
 
 export const scenes: Scene[] = [
   devotee('list', list, { see: 'pledges-total' }),
@@ -51,16 +51,22 @@ export const scenes: Scene[] = [
     { see: 'pay-selected' },
   ),
   by('newcomer')('list-empty', list, { see: 'no-pledges' }),
+  by(undefined)('list-signed-out', list, { see: 'sign-in' }),
   atSuspendedTrust,
 
   devotee('pledge-partly-paid', 'pledge/devotee-jirnoddhar', { see: 'adjustment' }),
   devotee('pledge-not-mine', 'pledge/devotee-bhojan', { tap: 'disown' }),
+  devotee('pledge-gone', 'pledge/sangh-1', { see: 'pledge-gone' }),
 
   by('newcomer')('new-errors', `trust/${mandir}/pledge`, { tap: 'save' }),
+  devotee('new-closed', `trust/${knownTrusts.noDonations.place.id}/pledge`, {
+    see: 'trust-closed',
+  }),
 
   devotee('payment', payment, { fill: 'amount', text: '1200' }),
   devotee('payment-exceeds', payment, { fill: 'share-devotee-bhojan', text: '900' }),
   devotee('payment-mismatch', payment, { fill: 'share-devotee-bhojan', text: '100' }),
+  by('newcomer')('payment-nothing-due', payment, { see: 'nothing-due' }),
 
   owner('record-errors', record, { fill: 'contact', text: '98765' }, { tap: 'save-and-next' }),
   {
@@ -95,8 +101,11 @@ export const scenes: Scene[] = [
     { tap: 'adjust' },
     { fill: 'adjust-amount', text: '1000' },
   ),
-  emptyBook,
+  owner('trust-pledge-correct', pledgeBook, ...openDisowned, { tap: 'correct' }),
+  emptyBook('pledges'),
   { ...owner('trust-pledges-unreachable', pledgeBook, { see: 'error-state' }), network: 'none' },
 
   owner('trust-payments', paymentBook, { see: 'received' }),
+  owner('trust-payments-export', paymentBook, { tap: 'export' }),
+  emptyBook('payments'),
 ];
