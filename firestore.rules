@@ -110,7 +110,8 @@ service cloud.firestore {
       allow read: if resource.data.status == 'approved' || isUser(resource.data.userId);
       allow create: if isOwnSubmission(request.resource.data)
         && adId.matches('[a-z0-9][a-z0-9-]{0,39}')
-        && request.resource.data.keys().hasOnly(postersFields());
+        && request.resource.data.keys().hasOnly(postersFields())
+        && get(/databases/$(database)/documents/adPermits/$(request.auth.uid)).data.adId == adId;
       allow update: if isOwnSubmission(request.resource.data)
         && resource.data.userId == request.auth.uid
         && changesOnly(postersFields());

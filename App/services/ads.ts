@@ -28,6 +28,7 @@ export interface Submission extends AdText {
 }
 
 export async function submitAd({ imageKey, ...ad }: Submission): Promise<void> {
+  await callServer(adCalls, 'permit', { adId: ad.id });
   await writeDocument(ads, { ...ad, status: 'pending', submittedAt: Date.now() });
   await callServer(adCalls, 'setImage', { adId: ad.id, imageKey });
 }

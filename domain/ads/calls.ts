@@ -8,6 +8,7 @@ import { reportCauses } from './report';
 const output = z.object({});
 
 export const adCalls = defineCalls('ads', {
+  permit: { input: z.strictObject({ adId: idSchema }), output },
   setImage: {
     input: z.strictObject({ adId: idSchema, imageKey: storageKeySchema.nullable() }),
     output,

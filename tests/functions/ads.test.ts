@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 
 import { ads, statusAt } from '@domain/ads/ad';
 import { adCalls } from '@domain/ads/calls';
+import { adPermits } from '@domain/ads/permit';
 import { DAY } from '@domain/core/time';
 
 import { getRow, setRow, updateRow } from '../../functions/src/core/documents';
@@ -57,6 +58,16 @@ test('an approval is pushed, and lasts 30 days whether or not the sweep has run'
   expect(statusAt(await stored(), clock.now())).toBe('expired');
   await runJobs();
   expect((await stored()).status).toBe('expired');
+});
+
+test('a user is permitted 30 submissions a day', async () => {
+  const permit = (id) => call(adCalls, 'permit', { adId: id }, poster.id);
+  for (let count = 1; count <= 30; count++) await permit(`ad-${count}`);
+  await expect(permit('ad-31')).rejects.toMatchObject({ kind: 'resource-exhausted' });
+  expect(await getRow(db, adPermits, poster.id)).toMatchObject({ adId: 'ad-30' });
+  clock.advance(DAY);
+  await permit('ad-31');
+  expect(await getRow(db, adPermits, poster.id)).toMatchObject({ adId: 'ad-31' });
 });
 
 test('a verdict does not land on an edit that the operator has not seen', async () => {

@@ -1,6 +1,7 @@
 import { accountCalls } from '@domain/account/calls';
 import { users } from '@domain/account/user';
 import { ads } from '@domain/ads/ad';
+import { adCalls } from '@domain/ads/calls';
 import { emptyLayout, mandirLayouts } from '@domain/mandir/layout';
 import { places, takesDonations } from '@domain/places/place';
 import { pledgeCalls } from '@domain/pledges/calls';
@@ -67,6 +68,7 @@ async function useTheRest() {
   await media.upload({ bytes, contentType: 'image/jpeg' }, image.storageKey);
   await storeLoose(context, pictureOf(leaver), bytes);
   const words = { title: 'Vakharia Sweets', body: 'Fresh', city: 'Leh', contact: 'a@example.org' };
+  await call(adCalls, 'permit', { adId: newId() }, leaver.id);
   await setRow(db, ads, {
     ...words,
     id: newId(),

@@ -65,7 +65,16 @@ describe('an ad', () => {
   };
   const approved = { ...ad, status: 'approved', expiresAt: 2 };
 
+  test('is created only under a permit, which no client writes', async () => {
+    const post = (db) => setDoc(doc(db, at), ad);
+    expect(await whoCan(post)).toEqual([]);
+    await given({ 'adPermits/owner': { adId: 'another' } });
+    expect(await whoCan(post)).toEqual([]);
+    expect(await whoCan((db) => setDoc(doc(db, 'adPermits/owner'), { adId: 'a' }))).toEqual([]);
+  });
+
   test('is posted only in its own name, and is private until approved', async () => {
+    await given({ 'adPermits/owner': { adId: 'a' }, 'adPermits/stranger': { adId: 'a' } });
     expect(await whoCan((db) => setDoc(doc(db, at), ad))).toEqual(['owner']);
     await given({ [at]: ad });
     const list = (field, value) => (db) =>
@@ -88,7 +97,7 @@ describe('an ad', () => {
   });
 
   test('cannot be approved, extended or malformed, when new or when edited', async () => {
-    await given({ [at]: approved });
+    await given({ [at]: approved, 'adPermits/owner': { adId: 'new' } });
     for (const change of [
       { status: 'approved', title: 'New' },
       { expiresAt: 9e12 },

@@ -4,10 +4,14 @@ import { requireUser } from '../../core/caller';
 import { serveCalls } from '../../core/calls';
 import type { Feature } from '../../core/feature';
 import { expireAds } from './moderation';
-import { removeAd, setAdImage } from './ownAds';
+import { permitAd, removeAd, setAdImage } from './ownAds';
 import { reportAd } from './reports';
 
 const calls = serveCalls(adCalls, {
+  async permit(context, { adId }, caller) {
+    await permitAd(context, (await requireUser(context, caller)).id, adId);
+    return {};
+  },
   async setImage(context, { adId, imageKey }, caller) {
     await setAdImage(context, (await requireUser(context, caller)).id, adId, imageKey);
     return {};

@@ -1,11 +1,21 @@
 import { ads, type Ad } from '@domain/ads/ad';
+import { adPermits } from '@domain/ads/permit';
+import { DAY } from '@domain/core/time';
 import { adFolder } from '@domain/storage/uploads';
 
 import type { Context } from '../../core/context';
-import { docRef, rowOrNull } from '../../core/documents';
+import { docRef, rowOrNull, setRow } from '../../core/documents';
+import { spend, type RateLimit } from '../../core/rateLimits';
 import { notAllowed } from '../../core/refusals';
 import { claimPicture, releasePicture, removeReleased } from '../uploads/loosePictures';
 import { clearReports } from './reports';
+
+const submissionsOfUser: RateLimit = { name: 'adSubmissions', max: 30, per: DAY };
+
+export async function permitAd(context: Context, userId: string, adId: string): Promise<void> {
+  await spend(context, [submissionsOfUser, userId]);
+  await setRow(context.db, adPermits, { id: userId, adId });
+}
 
 export async function setAdImage(
   context: Context,
