@@ -1,18 +1,19 @@
 import { formatInstant } from '@/i18n/dates';
+import { formatShortTime, formatTime } from '@/i18n/times';
 import { useLanguage } from '@/state/settingsStore';
-
-const date = { day: 'numeric', month: 'long', year: 'numeric' } as const;
-const time = { hour: 'numeric', minute: '2-digit' } as const;
 
 /** Instants in the user's language. The zone is India's unless another is given. */
 export function useDates() {
   const language = useLanguage();
-  const styled = (style: Intl.DateTimeFormatOptions) => (instant: number, zone?: string) =>
-    formatInstant(instant, language, style, zone);
+  const withMonth = (month: 'long' | 'short') => (instant: number, zone?: string) =>
+    formatInstant(instant, language, { day: 'numeric', month, year: 'numeric' }, zone);
+  const date = withMonth('long');
+  const time = (instant: number, zone?: string) => formatTime(instant, language, zone);
   return {
-    date: styled(date),
-    shortDate: styled({ ...date, month: 'short' }),
-    time: styled(time),
-    dateTime: styled({ ...date, ...time }),
+    date,
+    shortDate: withMonth('short'),
+    time,
+    shortTime: (instant: number, zone?: string) => formatShortTime(instant, language, zone),
+    dateTime: (instant: number) => `${date(instant)}, ${time(instant)}`,
   };
 }

@@ -1,6 +1,6 @@
 import { useEffect, useRef } from 'react';
 
-import { formatInstant } from '@/i18n/dates';
+import { formatTime } from '@/i18n/times';
 import { scheduleReminders } from '@/services/calendar/reminders';
 import { phoneZone } from '@/services/calendar/whereabouts';
 import type { LocalNotification } from '@/services/device/types';
@@ -28,8 +28,7 @@ function notificationOf(
   }
   const link = `calendar/${toIsoDate(reminder.day)}`;
   if (reminder.kind === 'sunset') {
-    const clock = { hour: 'numeric', minute: '2-digit' } as const;
-    const time = formatInstant(reminder.sunset, language, clock, place?.zone);
+    const time = formatTime(reminder.sunset, language, place?.zone);
     const body = t('reminders.sunsetBody', { place: place && words.place(place) });
     return { at, title: t('reminders.sunsetAt', { time }), body, link };
   }

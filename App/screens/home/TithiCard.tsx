@@ -20,7 +20,7 @@ import type { Site } from '@domain/panchang/place';
 
 function SunTimes({ today, site }: { today: CivilDay; site: Site }) {
   const { t } = useTranslation(['home', 'calendar']);
-  const { time } = useDates();
+  const { shortTime } = useDates();
   const isLargeText = useTextScale() > 1.1;
   const { scrim } = useColors();
   const times = dailyTimesOn(today, site);
@@ -45,7 +45,7 @@ function SunTimes({ today, site }: { today: CivilDay; site: Site }) {
               color="onHero"
               testID={`home-${name}`}
             >
-              {time(times[name], site.zone)}
+              {shortTime(times[name], site.zone)}
             </AppText>
           </Stack>
         ))
