@@ -5,6 +5,7 @@ import { Keyboard } from 'react-native';
 import { toLatinDigits } from '@domain/core/digits';
 import { locatePincode } from '@domain/geo/pincodes';
 import { readPincode } from '@domain/geo/pincodeText';
+import { regionName } from '@domain/geo/states';
 import { townName, type Town } from '@domain/geo/town';
 import { suggestTowns, type TownScope } from '@domain/geo/townSearch';
 
@@ -74,7 +75,11 @@ export function TownSearch(props: TownSearchProps) {
               key={town.name + town.lat}
               icon="location-outline"
               title={townName(town, language)}
-              detail={[town.pincode, town.region, town.approximate && t('search.approximate')]
+              detail={[
+                town.pincode,
+                regionName(town.region, language),
+                town.approximate && t('search.approximate'),
+              ]
                 .filter(Boolean)
                 .join(' · ')}
               onPress={() => choose(town)}
