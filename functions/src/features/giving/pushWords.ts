@@ -11,7 +11,7 @@ const wordings: Record<PaymentNotice['status'], Wording> = {
   paid: (amount, trust) => ({
     en: { title: 'Your receipt is ready', body: `${trust} received your ${amount}.` },
     hi: { title: 'आपकी रसीद तैयार है', body: `${trust} को आपके ${amount} मिल गए।` },
-    gu: { title: 'આપની પહોંચ તૈયાર છે', body: `${trust}ને આપના ${amount} મળી ગયા.` },
+    gu: { title: 'તમારી રસીદ તૈયાર છે', body: `${trust}ને તમારા ${amount} મળી ગયા.` },
     mr: { title: 'आपली पावती तयार आहे', body: `${trust} यांना आपले ${amount} मिळाले.` },
     kn: { title: 'ನಿಮ್ಮ ರಸೀದಿ ಸಿದ್ಧವಾಗಿದೆ', body: `${trust}: ನಿಮ್ಮ ${amount} ತಲುಪಿದೆ.` },
     ta: { title: 'உங்கள் ரசீது தயார்', body: `${trust} உங்கள் ${amount} தொகையைப் பெற்றது.` },
@@ -33,7 +33,7 @@ const wordings: Record<PaymentNotice['status'], Wording> = {
       title: 'बैंक ने पुष्टि नहीं की',
       body: `${trust}, ${amount}। बाद में पुष्टि होने पर रसीद मिल जाएगी।`,
     },
-    gu: { title: 'બેંકે પુષ્ટિ કરી નથી', body: `${trust}, ${amount}. પછીથી પુષ્ટિ થશે તો પહોંચ મળી જશે.` },
+    gu: { title: 'બેંકે પુષ્ટિ કરી નથી', body: `${trust}, ${amount}. પછીથી પુષ્ટિ થશે તો રસીદ મળી જશે.` },
     mr: { title: 'बँकेने पुष्टी केलेली नाही', body: `${trust}, ${amount}. नंतर पुष्टी झाल्यास पावती मिळेल.` },
     kn: { title: 'ಬ್ಯಾಂಕ್ ದೃಢೀಕರಿಸಿಲ್ಲ', body: `${trust}, ${amount}. ನಂತರ ದೃಢಪಟ್ಟರೆ ರಸೀದಿ ಬರುತ್ತದೆ.` },
     ta: {
