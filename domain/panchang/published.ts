@@ -64,7 +64,6 @@ export const almanacYearSchema = z.object({
   days: soundRows(publishedDaySchema),
   observances: soundRows(publishedObservanceSchema),
 });
-export type AlmanacYear = z.infer<typeof almanacYearSchema>;
 
 export const calendarDays = defineCollection('calendarDays', publishedDaySchema);
 export const observances = defineCollection('observances', publishedObservanceSchema);

@@ -7,7 +7,11 @@ export const scenes: Scene[] = [
     path: 'media',
     steps: [
       { tap: 'audio-item' },
-      { see: 'player-playing' },
+      ({ page }) =>
+        page
+          .getByText(/^0:(?!00)\d\d \//)
+          .last()
+          .waitFor(),
       { tap: 'play-pause' },
       { tap: 'open-player' },
     ],
