@@ -24,7 +24,7 @@ export interface AppTextProps extends TextProps {
 }
 
 // Tamil's words are half as wide again as the others', and would break in a heading.
-const TAMIL_HEADING = 0.82;
+const narrowedForTamil = (size: number) => Math.max(size * 0.82, Math.min(size, 16));
 
 const isWords = (child: unknown) => typeof child === 'string' || typeof child === 'number';
 
@@ -53,8 +53,8 @@ export const AppText = memo(function AppText(props: AppTextProps) {
     leadingOf(script, look.face),
     ...runs.map((run) => leadingOf(run.script, look.face)),
   );
-  const narrowing = script === 'tamil' && look.face === 'heading' ? TAMIL_HEADING : 1;
-  const fontSize = (size ?? look.size) * narrowing;
+  const isTamilHeading = script === 'tamil' && look.face === 'heading';
+  const fontSize = isTamilHeading ? narrowedForTamil(size ?? look.size) : (size ?? look.size);
   const scale = Math.min(useTextScale(), maxScale ?? look.maxScale);
   const own: TextStyle = {
     color: useColors()[color],

@@ -28,7 +28,7 @@ function DayButton({ end, filtering }: { end: keyof Period; filtering: BookFilte
       <Button
         kind="outline"
         compact
-        icon="calendar-outline"
+        style={{ flexGrow: 1 }}
         label={label}
         onPress={() => setIsPicking(true)}
         testID={end}
@@ -69,10 +69,10 @@ export function BookFilters({
           testID="period"
         />
         {filtering.periodChoice === 'chosen' && (
-          <>
+          <Inline wrap gap="xs" style={{ width: '100%' }}>
             <DayButton end="firstDay" filtering={filtering} />
             <DayButton end="lastDay" filtering={filtering} />
-          </>
+          </Inline>
         )}
         <FilterMenu
           label={t('category')}
