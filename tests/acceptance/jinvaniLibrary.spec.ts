@@ -125,10 +125,12 @@ test('scrolling brings every hit, and the next key starts again from the top', a
   await app.open('jinvani/search');
   await expect(shown(page, 'text-navkar-mantra')).toBeVisible();
   await shown(page, 'search-field').fill('darshan');
-  await expect(shown(page, 'text-darshan-path')).toBeVisible();
+  await expect(shown(page, 'excerpt-darshan-path-1')).toBeVisible();
   const verses = new VerseIndex();
   for (const text of shelf) if (isForSect(text, 'digambar')) verses.add(text, 1, versesOf(text));
-  const expected = verses.find('darshan', 40).map(({ textId, position }) => `${textId}-${position}`);
+  const expected = verses
+    .find('darshan', 40)
+    .map(({ textId, position }) => `${textId}-${position}`);
   expect(await shown(page, /^excerpt-/).count()).toBeLessThan(expected.length);
   const seen = await scrollThrough(shown(page, 'hits'), 'excerpt-', 100);
   expect(seen.sort()).toEqual(expected.sort());

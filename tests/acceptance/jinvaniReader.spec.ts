@@ -49,7 +49,7 @@ test('a scroll in the instant after a jump is never taken and then taken back', 
   const labels = await shown(page, 'go').evaluate(async (go: HTMLElement) => {
     const find = (testId) => document.querySelector(`[data-testid=${testId}]`);
     go.click();
-    await new Promise((resume) => setTimeout(resume));
+    while (!find('verse-22')) await new Promise((resume) => setTimeout(resume));
     find('verse-22').scrollIntoView();
     const seen = [];
     while (seen.length < 40) {
