@@ -2,16 +2,10 @@ import AxeBuilder from '@axe-core/playwright';
 
 import { languages } from '@domain/core/languages';
 
-import { expect, test } from '../support/browser/fixtures';
+import { expect } from '../support/browser/fixtures';
+import { test } from '../support/browser/keptPage';
 import { findLayoutFaults } from '../support/browser/layoutFaults';
 import { allScenes, playScene } from '../support/browser/scenes';
-
-// A new window and a cold script cache are a quarter of a scene's time.
-test.use({ reuseContext: true });
-test.beforeEach(async ({ context }) => {
-  await context.setOffline(false);
-  await context.clearPermissions();
-});
 
 async function switchLook(detail) {
   const frame = () => new Promise(requestAnimationFrame);
@@ -56,6 +50,7 @@ allScenes().forEach((scene, index) => {
 
 test('the switch of look works, and planted layout faults are found', async ({ page, app }) => {
   await app.open('profile');
+  expect(page.viewportSize()).toEqual({ width: 360, height: 640 });
   await page.getByText('Language', { exact: true }).waitFor();
   await page.evaluate(switchLook, { language: 'ta', textScale: 2 });
   await expect(page.getByText('மொழி', { exact: true })).toHaveCSS('font-size', '30px');

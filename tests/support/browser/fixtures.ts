@@ -1,4 +1,4 @@
-import { test as base, expect } from '@playwright/test';
+import { test as base, expect, type WebError } from '@playwright/test';
 
 import { connectToStack } from '../../../dev/connect';
 import type { DevContext } from '../../../dev/context';
@@ -31,8 +31,10 @@ export const test = base.extend<{ app: AppDriver; pageErrors: Error[] }, { serve
   pageErrors: [
     async ({ context }, provide) => {
       const errors: Error[] = [];
-      context.on('weberror', (thrown) => errors.push(thrown.error()));
+      const note = (thrown: WebError) => errors.push(thrown.error());
+      context.on('weberror', note);
       await provide(errors);
+      context.off('weberror', note);
       // The players' web builds leave the promise of a play() that fails or is paused uncaught.
       const ours = errors.filter(
         ({ message }) => !/supported source|play\(\) request/.test(message),
