@@ -10,7 +10,6 @@ export function formatInstant(
   instant: number,
   language: Language,
   style: Intl.DateTimeFormatOptions,
-  zone = INDIA_ZONE,
 ): string {
   const key = JSON.stringify([language, style]);
   const formatter =
@@ -19,5 +18,5 @@ export function formatInstant(
     new Intl.DateTimeFormat(`${language}-IN-u-nu-latn`, { ...style, timeZone: 'UTC' });
   formatters.set(key, formatter);
   // Hermes on iOS ignores the locale's `nu`.
-  return toLatinDigits(formatter.format(instant + zoneOffset(zone, instant)));
+  return toLatinDigits(formatter.format(instant + zoneOffset(INDIA_ZONE, instant)));
 }

@@ -14,17 +14,20 @@ const partsOfDay: Record<Exclude<Language, 'en'>, string[]> = {
   ta: ['அதிகாலை', 'காலை', 'மதியம்', 'மாலை', 'இரவு'],
 };
 
-/** For a narrow place whose label, such as "Sunset", already tells the part of the day. */
-export function formatShortTime(instant: number, language: Language, zone = INDIA_ZONE): string {
-  const { minutes } = wallClock(instant, zone);
+function dialAt(minutes: number, language: Language): string {
   const hour = Math.floor(minutes / 60);
   const dial = `${hour % 12 || 12}:${String(minutes % 60).padStart(2, '0')}`;
   return language === 'en' ? `${dial}\u00a0${hour < 12 ? 'am' : 'pm'}` : dial;
 }
 
+/** For a narrow place whose label, such as "Sunset", already tells the part of the day. */
+export const formatShortTime = (instant: number, language: Language, zone = INDIA_ZONE): string =>
+  dialAt(wallClock(instant, zone).minutes, language);
+
 export function formatTime(instant: number, language: Language, zone = INDIA_ZONE): string {
-  const time = formatShortTime(instant, language, zone);
-  if (language === 'en') return time;
   const { minutes } = wallClock(instant, zone);
-  return `${partsOfDay[language][firstHours.findLastIndex((hour) => hour * 60 <= minutes)]} ${time}`;
+  const dial = dialAt(minutes, language);
+  if (language === 'en') return dial;
+  const part = firstHours.findLastIndex((hour) => hour * 60 <= minutes);
+  return `${partsOfDay[language][part]} ${dial}`;
 }
